@@ -1,0 +1,43 @@
+export default `
+-- A bill has no status column: its status depends on the date and is derived on every read.
+CREATE TABLE bills (
+  id uuid PRIMARY KEY,
+  contract_id uuid NOT NULL REFERENCES contracts,
+  -- client_id and partner_id are copied from the contract, so that totals need no join.
+  client_id uuid NOT NULL,
+  partner_id uuid,
+  kind text COLLATE "C" NOT NULL CHECK (kind IN ('receivable', 'payable', 'partner_share')),
+  period_month text COLLATE "C" NOT NULL,
+  amount_cents bigint NOT NULL CHECK (amount_cents BETWEEN 0 AND 10000000000),
+  paid_cents bigint NOT NULL DEFAULT 0 CHECK (paid_cents >= 0),
+  written_off_cents bigint NOT NULL DEFAULT 0 CHECK (written_off_cents >= 0),
+  written_off_on date,
+  due_date date NOT NULL,
+  voided boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL,
+  updated_at timestamptz(3) NOT NULL,
+  CONSTRAINT bills_not_overpaid CHECK (paid_cents + written_off_cents <= amount_cents),
+  CHECK (NOT voided OR paid_cents = 0),
+  CHECK ((written_off_cents > 0) = (written_off_on IS NOT NULL)),
+  CHECK ((kind = 'partner_share') = (partner_id IS NOT NULL))
+);
+CREATE UNIQUE INDEX bills_one_per_period ON bills (contract_id, period_month, kind) WHERE NOT voided;
+
+CREATE TABLE payments (
+  id uuid PRIMARY KEY,
+  bill_id uuid NOT NULL REFERENCES bills,
+  -- kind, client_id and partner_id are copied from the bill, so that reports need no join.
+  client_id uuid NOT NULL,
+  partner_id uuid,
+  kind text COLLATE "C" NOT NULL,
+  amount_cents bigint NOT NULL CHECK (amount_cents > 0),
+  paid_on date NOT NULL,
+  reference text NOT NULL,
+  recorded_by uuid NOT NULL REFERENCES users,
+  voided boolean NOT NULL DEFAULT false,
+  void_reason text,
+  created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX payments_bill ON payments (bill_id);
+CREATE INDEX payments_report ON payments (kind, paid_on) INCLUDE (amount_cents) WHERE NOT voided;
+`;

@@ -1,0 +1,60 @@
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type NonAttribute,
+  type Sequelize,
+} from 'sequelize';
+import type { BillKind } from '../../domain/enums.ts';
+import { defineIdColumn } from './columns.ts';
+import { Client } from './Client.ts';
+import { Contract } from './Contract.ts';
+import { Partner } from './Partner.ts';
+
+export class Bill extends Model<InferAttributes<Bill>, InferCreationAttributes<Bill>> {
+  declare id: CreationOptional<string>;
+  declare contractId: string;
+  declare clientId: string;
+  declare partnerId: CreationOptional<string | null>;
+  declare kind: BillKind;
+  declare periodMonth: string;
+  declare amountCents: number;
+  declare paidCents: CreationOptional<number>;
+  declare writtenOffCents: CreationOptional<number>;
+  declare writtenOffOn: CreationOptional<string | null>;
+  declare dueDate: string;
+  declare voided: CreationOptional<boolean>;
+  declare createdAt: Date;
+  declare updatedAt: Date;
+
+  declare contract: NonAttribute<Contract>;
+  declare client: NonAttribute<Client>;
+  declare partner: NonAttribute<Partner | null>;
+}
+
+export function initBill(sequelize: Sequelize): void {
+  Bill.init(
+    {
+      id: defineIdColumn(),
+      contractId: DataTypes.UUID,
+      clientId: DataTypes.UUID,
+      partnerId: DataTypes.UUID,
+      kind: DataTypes.TEXT,
+      periodMonth: DataTypes.TEXT,
+      amountCents: DataTypes.BIGINT,
+      paidCents: { type: DataTypes.BIGINT, defaultValue: 0 },
+      writtenOffCents: { type: DataTypes.BIGINT, defaultValue: 0 },
+      writtenOffOn: DataTypes.DATEONLY,
+      dueDate: DataTypes.DATEONLY,
+      voided: { type: DataTypes.BOOLEAN, defaultValue: false },
+      createdAt: DataTypes.DATE,
+      updatedAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'bills' },
+  );
+  Bill.belongsTo(Contract, { as: 'contract', foreignKey: 'contractId' });
+  Bill.belongsTo(Client, { as: 'client', foreignKey: 'clientId' });
+  Bill.belongsTo(Partner, { as: 'partner', foreignKey: 'partnerId' });
+}

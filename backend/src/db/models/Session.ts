@@ -1,0 +1,26 @@
+import {
+  DataTypes,
+  Model,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Sequelize,
+} from 'sequelize';
+
+export class Session extends Model<InferAttributes<Session>, InferCreationAttributes<Session>> {
+  declare tokenHash: string;
+  declare userId: string;
+  declare createdAt: Date;
+  declare expiresAt: Date;
+}
+
+export function initSession(sequelize: Sequelize): void {
+  Session.init(
+    {
+      tokenHash: { type: DataTypes.TEXT, primaryKey: true },
+      userId: DataTypes.UUID,
+      createdAt: DataTypes.DATE,
+      expiresAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'sessions' },
+  );
+}

@@ -1,0 +1,15 @@
+export const MAX_AMOUNT_CENTS = 10_000_000_000;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 2_000;
+export const MIN_PHONE_DIGITS = 6;
+export const MAX_PHONE_DIGITS = 20;
+export const MAX_PAYMENT_TERM_DAYS = 180;
+export const MIN_DATE = '2000-01-01';
+export const MAX_DATE = '2099-12-31';
+export const MAX_PHOTO_COUNT = 9;
+export const MAX_PHOTO_MEGABYTES = 15;
+export const MAX_PHOTO_MEGAPIXELS = 50;
+export const MAX_GENERATION_MONTHS_AHEAD = 12;
+export const MAX_BATCH_BILL_COUNT = 5_000;
+export const MAX_PAGE_SIZE = 200;
+export const SIGN_IN_CODE_LENGTH = 6;

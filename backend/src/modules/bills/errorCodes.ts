@@ -1,0 +1,1 @@
+export const BILL_ERROR_CODES = ['overpayment'] as const;

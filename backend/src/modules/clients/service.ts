@@ -1,0 +1,116 @@
+import type { UserContext } from '../../context.ts';
+import { Client } from '../../db/models/Client.ts';
+import { Contract } from '../../db/models/Contract.ts';
+import { User } from '../../db/models/User.ts';
+import { WRITE_LOCK } from '../../db/transaction.ts';
+import {
+  getClientTransitionPermission,
+  isLegalClientTransition,
+} from '../../domain/clientStatus.ts';
+import { hasPermission } from '../../domain/permissions.ts';
+import { assertPermission, BusinessRuleError } from '../../http/problems.ts';
+import { createAuditedRecord, updateAuditedRecord } from '../audit/writer.ts';
+import { getClient } from './queries.ts';
+import type {
+  ChangeClientStatusBody,
+  ClientResponse,
+  CreateClientBody,
+  UpdateClientBody,
+} from './schemas.ts';
+
+async function assertValidOwner(ownerId: string): Promise<void> {
+  const owner = await User.findByPk(ownerId);
+  if (!owner?.active || !hasPermission(owner.role, 'client.write')) {
+    throw new BusinessRuleError(
+      'invalid_owner',
+      `ownerId ${ownerId} is not an active business user or administrator`,
+      {
+        field: 'ownerId',
+      },
+    );
+  }
+}
+
+async function assertCanTerminate(client: Client, reason: string | null): Promise<void> {
+  if (!reason) {
+    throw new BusinessRuleError('required', 'reason is required to terminate a client', {
+      field: 'reason',
+    });
+  }
+  const count = await Contract.count({ where: { clientId: client.id, status: 'active' } });
+  if (count > 0) {
+    throw new BusinessRuleError(
+      'client_has_active_contracts',
+      `Client ${client.id} has ${count} active contracts`,
+      {
+        params: { count },
+      },
+    );
+  }
+}
+
+/**
+ * Returns the client that a new store, draft or activation refers to, unless it is terminated.
+ * The row lock keeps a concurrent request from terminating it.
+ */
+export async function lockOpenClient(clientId: string): Promise<Client> {
+  const client = await Client.findByPk(clientId, { lock: WRITE_LOCK });
+  if (!client) {
+    throw new BusinessRuleError('unknown_reference', `clientId ${clientId} does not exist`, {
+      field: 'clientId',
+    });
+  }
+  if (client.status === 'terminated') {
+    throw new BusinessRuleError('client_terminated', `Client ${clientId} is terminated`, {
+      field: 'clientId',
+    });
+  }
+  return client;
+}
+
+export async function createClient(
+  context: UserContext,
+  body: CreateClientBody,
+): Promise<ClientResponse> {
+  if (body.ownerId) await assertValidOwner(body.ownerId);
+  const client = await createAuditedRecord(context, Client, {
+    ...body,
+    ownerId: body.ownerId ?? context.user.id,
+  });
+  return getClient(context, client.id);
+}
+
+export async function updateClient(
+  context: UserContext,
+  client: Client,
+  body: UpdateClientBody,
+): Promise<ClientResponse> {
+  if (body.ownerId && body.ownerId !== client.ownerId) await assertValidOwner(body.ownerId);
+  await updateAuditedRecord(context, client, body);
+  return getClient(context, client.id);
+}
+
+export async function changeClientStatus(
+  context: UserContext,
+  client: Client,
+  body: ChangeClientStatusBody,
+): Promise<ClientResponse> {
+  const { status } = body;
+  const reason = body.reason || null;
+  assertPermission(context.user, getClientTransitionPermission(client.status));
+  if (!isLegalClientTransition(client.status, status)) {
+    throw new BusinessRuleError(
+      'illegal_status_change',
+      `Client status cannot change from ${client.status} to ${status}`,
+    );
+  }
+  if (status === 'terminated') await assertCanTerminate(client, reason);
+
+  await updateAuditedRecord(
+    context,
+    client,
+    { status, statusReason: reason },
+    { action: 'status_changed', reason },
+  );
+  return getClient(context, client.id);
+}

@@ -1,0 +1,1 @@
+export const CONTRACT_ERROR_CODES = ['duplicate_contract_number'] as const;

@@ -1,0 +1,37 @@
+import { Op } from 'sequelize';
+import type { ServiceContext } from '../../context.ts';
+import { Notification, type NotificationTranslations } from '../../db/models/Notification.ts';
+import { User } from '../../db/models/User.ts';
+import type { NotificationTargetType, NotificationType, Role } from '../../domain/enums.ts';
+
+export interface Recipients {
+  roles?: readonly Role[];
+  userIds?: string[];
+}
+
+export interface NotificationContent {
+  type: NotificationType;
+  translations: NotificationTranslations;
+  targetType?: NotificationTargetType;
+  /** The record that a `bill`, `store` or `contract` target opens. */
+  targetId?: string;
+  /** The query of `GET /bills` or `GET /statements` that a `bill_list` or `statement` target opens. */
+  targetParams?: Record<string, string>;
+}
+
+/** Writes one notification for each active user who has one of `roles` or one of `userIds`. */
+export async function notifyUsers(
+  context: ServiceContext,
+  { roles = [], userIds = [] }: Recipients,
+  content: NotificationContent,
+): Promise<void> {
+  const users = await User.findAll({
+    attributes: ['id'],
+    where: { active: true, [Op.or]: [{ role: roles }, { id: userIds }] },
+    raw: true,
+  });
+  await Notification.bulkCreate(
+    users.map(({ id }) => ({ ...content, userId: id, at: context.now })),
+    { returning: false },
+  );
+}

@@ -1,0 +1,1 @@
+export const PERIOD_ERROR_CODES = ['month_closed'] as const;

@@ -1,0 +1,3 @@
+import type { Route } from '../../http/routeTypes.ts';
+
+export const periodRoutes: Route[] = [];

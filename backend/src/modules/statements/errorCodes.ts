@@ -1,0 +1,1 @@
+export const STATEMENT_ERROR_CODES = ['statement_changed'] as const;
