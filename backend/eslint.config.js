@@ -8,7 +8,7 @@ export default defineConfig(
   typescriptEslint.configs.strict,
   {
     languageOptions: { parserOptions: { tsconfigRootDir: import.meta.dirname } },
-    rules: { eqeqeq: 'error' },
+    rules: { eqeqeq: 'error', curly: ['error', 'multi-line'] },
   },
   {
     files: ['src/**', 'dev/**', 'bench/**'],

@@ -1,11 +1,24 @@
+import { ProblemError } from '../http/problems.ts';
 import { OperatorError } from '../operatorError.ts';
 
-/** Runs a process's main function, and exits with code 1 after printing an `OperatorError`. */
+function isArgumentError(error: unknown): error is Error {
+  return (
+    error instanceof Error && 'code' in error && String(error.code).startsWith('ERR_PARSE_ARGS')
+  );
+}
+
+/** Runs a process's main function. A failure that the operator can fix prints as one line. */
 export async function runCommand(main: () => Promise<void>): Promise<void> {
   try {
     await main();
   } catch (error) {
-    if (!(error instanceof OperatorError)) throw error;
+    if (!(
+      error instanceof OperatorError ||
+      error instanceof ProblemError ||
+      isArgumentError(error)
+    )) {
+      throw error;
+    }
     console.error(error.message);
     process.exit(1);
   }

@@ -20,6 +20,7 @@ const ROLES_BY_PERMISSION = {
   'contract.end': ['admin', 'finance'],
   'contract.editActivated': ['admin'],
   'bill.read': ['admin', 'finance', 'business', 'partner'],
+  'bill.list': ['admin', 'finance', 'partner'],
   'bill.write': ['admin', 'finance'],
   'bill.export': ['admin', 'finance', 'partner'],
   'bill.writeOff': ['admin'],

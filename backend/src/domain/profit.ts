@@ -43,3 +43,23 @@ export function calculateContractProfit(terms: ContractAmounts & ContractTerm): 
     termProfitCents: cycleProfit.profitPerCycleCents * cycleCount,
   };
 }
+
+export interface TermTotals {
+  clientFeeCents: number;
+  payableCents: number;
+  partnerShareCents: number;
+  profitCents: number;
+}
+
+/** Adds up the whole-term amounts of `contracts`. */
+export function calculateTermTotals(contracts: (ContractAmounts & ContractTerm)[]): TermTotals {
+  const totals = { clientFeeCents: 0, payableCents: 0, partnerShareCents: 0, profitCents: 0 };
+  for (const contract of contracts) {
+    const { cycleCount, partnerShareCents, termProfitCents } = calculateContractProfit(contract);
+    totals.clientFeeCents += contract.clientFeeCents * cycleCount;
+    totals.payableCents += contract.payableCents * cycleCount;
+    totals.partnerShareCents += partnerShareCents * cycleCount;
+    totals.profitCents += termProfitCents;
+  }
+  return totals;
+}

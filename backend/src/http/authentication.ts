@@ -5,8 +5,9 @@ import { ProblemError } from './problems.ts';
 
 export function getBearerToken(request: Request): string {
   const token = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-  if (!token)
+  if (!token) {
     throw new ProblemError(401, 'unauthenticated', 'The Authorization header has no bearer token');
+  }
   return token;
 }
 
@@ -15,11 +16,12 @@ export async function authenticateRequest(
   request: Request,
 ): Promise<UserContext> {
   const user = await resumeSession(context, getBearerToken(request));
-  if (!user)
+  if (!user) {
     throw new ProblemError(
       401,
       'unauthenticated',
       'The bearer token is unknown, expired or revoked',
     );
+  }
   return { ...context, user };
 }

@@ -52,8 +52,9 @@ export function handleError(
   }
   const problem = convertToProblem(error);
   if (problem.status >= 500) request.log.error({ err: error }, 'Request failed');
-  if (problem instanceof RateLimitError)
+  if (problem instanceof RateLimitError) {
     response.set('Retry-After', String(problem.retryAfterSeconds));
+  }
   response
     .status(problem.status)
     .type('application/problem+json')

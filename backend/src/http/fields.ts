@@ -48,11 +48,13 @@ export const centsField = z.int().min(0).max(MAX_AMOUNT_CENTS);
 export const sharePctField = applyParser(z.number().min(0).max(100), (pct) =>
   parseSharePct(String(pct)),
 );
+export const booleanQueryField = z.stringbool().meta({ type: 'boolean' });
 export const updatedAtField = z.iso
   .datetime({ offset: true })
   .meta({ description: "The record's `updatedAt` as it was loaded" });
 
 export const idParamsSchema = z.object({ id: idField });
+export const monthParamsSchema = z.object({ month: monthField });
 export const versionBodySchema = z.object({ updatedAt: updatedAtField });
 export const reasonBodySchema = versionBodySchema.extend({ reason: noteField });
 

@@ -14,6 +14,7 @@ export const pageQuerySchema = z.object({
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
 export const searchQuerySchema = pageQuerySchema.extend({ search: optionalNameField.optional() });
+export type SearchQuery = z.output<typeof searchQuerySchema>;
 
 export interface Page<Item> {
   items: Item[];

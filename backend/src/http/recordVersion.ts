@@ -21,3 +21,7 @@ export function assertCurrentVersion(record: VersionedRecord, loadedUpdatedAt: s
 export function getNextVersion(record: VersionedRecord, now: Date): Date {
   return new Date(Math.max(now.getTime(), record.updatedAt.getTime() + 1));
 }
+
+/** `getNextVersion` for a bulk UPDATE that binds `$now`. */
+export const NEXT_VERSION_SQL =
+  "greatest($now::timestamptz, updated_at + interval '1 millisecond')";

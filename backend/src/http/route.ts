@@ -50,8 +50,9 @@ async function readBody(
   request: Request,
   response: Response,
 ): Promise<void> {
-  if (contract.body)
+  if (contract.body) {
     await promisify((contract.bodyFormat ?? DEFAULT_BODY_FORMAT).parser)(request, response);
+  }
 }
 
 function parsePart<Output>(schema: z.ZodType<Output> | undefined, input: unknown = {}): Output {
@@ -62,8 +63,9 @@ function parsePart<Output>(schema: z.ZodType<Output> | undefined, input: unknown
 /** A malformed `id` names no record, so it is a 404 like an unknown one. */
 function parseParams<Params>(schema: z.ZodType<Params> | undefined, request: Request): Params {
   const issues = schema?.safeParse(request.params).error?.issues ?? [];
-  if (issues.some(({ path }) => path[0] === 'id'))
+  if (issues.some(({ path }) => path[0] === 'id')) {
     throw new NotFoundError('Record', String(request.params.id));
+  }
   return parsePart(schema, request.params);
 }
 

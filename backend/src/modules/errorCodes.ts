@@ -3,6 +3,7 @@ import { AUTH_ERROR_CODES } from './auth/errorCodes.ts';
 import { BILL_ERROR_CODES } from './bills/errorCodes.ts';
 import { CLIENT_ERROR_CODES } from './clients/errorCodes.ts';
 import { CONTRACT_ERROR_CODES } from './contracts/errorCodes.ts';
+import { PAYMENT_ERROR_CODES } from './payments/errorCodes.ts';
 import { PERIOD_ERROR_CODES } from './periods/errorCodes.ts';
 import { STATEMENT_ERROR_CODES } from './statements/errorCodes.ts';
 import { STORE_ERROR_CODES } from './stores/errorCodes.ts';
@@ -29,6 +30,7 @@ export const ERROR_CODES = [
   ...STORE_ERROR_CODES,
   ...CONTRACT_ERROR_CODES,
   ...BILL_ERROR_CODES,
+  ...PAYMENT_ERROR_CODES,
   ...PERIOD_ERROR_CODES,
   ...STATEMENT_ERROR_CODES,
 ] as const;

@@ -14,6 +14,11 @@ CREATE TABLE bills (
   written_off_on date,
   due_date date NOT NULL,
   voided boolean NOT NULL DEFAULT false,
+  balance_cents bigint GENERATED ALWAYS AS
+    (CASE WHEN voided THEN 0 ELSE amount_cents - paid_cents - written_off_cents END) STORED,
+  share_basis jsonb,
+  -- The record_id of the one audit event that covers all bills of a generation run.
+  generation_id uuid,
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL,
   CONSTRAINT bills_not_overpaid CHECK (paid_cents + written_off_cents <= amount_cents),
@@ -21,7 +26,12 @@ CREATE TABLE bills (
   CHECK ((written_off_cents > 0) = (written_off_on IS NOT NULL)),
   CHECK ((kind = 'partner_share') = (partner_id IS NOT NULL))
 );
-CREATE UNIQUE INDEX bills_one_per_period ON bills (contract_id, period_month, kind) WHERE NOT voided;
+-- One non-voided bill per contract, period and kind: NULLs, here the voided bills, never conflict.
+CREATE UNIQUE INDEX bills_one_per_period
+  ON bills (contract_id, period_month, kind, nullif(voided, true));
+CREATE INDEX bills_period ON bills (period_month, id);
+CREATE INDEX bills_client ON bills (client_id, kind, period_month);
+CREATE INDEX bills_partner ON bills (partner_id, period_month) WHERE partner_id IS NOT NULL;
 
 CREATE TABLE payments (
   id uuid PRIMARY KEY,
@@ -39,5 +49,5 @@ CREATE TABLE payments (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX payments_bill ON payments (bill_id);
-CREATE INDEX payments_report ON payments (kind, paid_on) INCLUDE (amount_cents) WHERE NOT voided;
+CREATE INDEX payments_report ON payments (paid_on, kind) INCLUDE (amount_cents) WHERE NOT voided;
 `;

@@ -8,6 +8,7 @@ import {
   type Sequelize,
 } from 'sequelize';
 import type { BillKind } from '../../domain/enums.ts';
+import type { ContractAmounts } from '../../domain/profit.ts';
 import { defineIdColumn } from './columns.ts';
 import { Client } from './Client.ts';
 import { Contract } from './Contract.ts';
@@ -26,6 +27,8 @@ export class Bill extends Model<InferAttributes<Bill>, InferCreationAttributes<B
   declare writtenOffOn: CreationOptional<string | null>;
   declare dueDate: string;
   declare voided: CreationOptional<boolean>;
+  declare shareBasis: CreationOptional<ContractAmounts | null>;
+  declare generationId: CreationOptional<string | null>;
   declare createdAt: Date;
   declare updatedAt: Date;
 
@@ -49,6 +52,8 @@ export function initBill(sequelize: Sequelize): void {
       writtenOffOn: DataTypes.DATEONLY,
       dueDate: DataTypes.DATEONLY,
       voided: { type: DataTypes.BOOLEAN, defaultValue: false },
+      shareBasis: DataTypes.JSONB,
+      generationId: DataTypes.UUID,
       createdAt: DataTypes.DATE,
       updatedAt: DataTypes.DATE,
     },

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Attributes, CreationAttributes, Model, ModelStatic } from 'sequelize';
 import type { ServiceContext } from '../../context.ts';
+import { insertRows } from '../../db/bulkInsert.ts';
 import { AuditEvent } from '../../db/models/AuditEvent.ts';
 import type { AuditAction } from '../../domain/enums.ts';
 import { getNextVersion, type VersionedRecord } from '../../http/recordVersion.ts';
@@ -28,9 +29,9 @@ export async function writeAuditEvents(
     actorId: context.user?.id ?? null,
     at: context.now,
   };
-  await AuditEvent.bulkCreate(
+  await insertRows(
+    AuditEvent,
     entries.map((entry) => ({ ...defaults, ...entry })),
-    { returning: false },
   );
 }
 

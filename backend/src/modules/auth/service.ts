@@ -11,8 +11,9 @@ import { CODE_LIFETIME_MINUTES, issueSignInCode, redeemSignInCode } from './sign
 async function findActiveUser(email: string): Promise<User> {
   const user = await User.findOne({ where: { email } });
   if (!user) throw new ProblemError(404, 'no_account', `No account has the email ${email}`);
-  if (!user.active)
+  if (!user.active) {
     throw new ProblemError(403, 'account_disabled', `The account ${email} is disabled`);
+  }
   return user;
 }
 

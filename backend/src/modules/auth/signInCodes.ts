@@ -47,3 +47,7 @@ export function redeemSignInCode(
     return 'accepted';
   });
 }
+
+export async function revokeSignInCode(userId: string): Promise<void> {
+  await SignInCode.destroy({ where: { userId } });
+}

@@ -1,1 +1,1 @@
-export const BILL_ERROR_CODES = ['overpayment'] as const;
+export const BILL_ERROR_CODES = ['month_too_far_ahead'] as const;

@@ -7,29 +7,17 @@ import {
   getClientTransitionPermission,
   isLegalClientTransition,
 } from '../../domain/clientStatus.ts';
-import { hasPermission } from '../../domain/permissions.ts';
 import { assertPermission, BusinessRuleError } from '../../http/problems.ts';
+import { findReference } from '../../http/references.ts';
 import { createAuditedRecord, updateAuditedRecord } from '../audit/writer.ts';
 import { getClient } from './queries.ts';
+import { assertClientNotTerminated, assertValidOwner } from './rules.ts';
 import type {
   ChangeClientStatusBody,
   ClientResponse,
   CreateClientBody,
   UpdateClientBody,
 } from './schemas.ts';
-
-async function assertValidOwner(ownerId: string): Promise<void> {
-  const owner = await User.findByPk(ownerId);
-  if (!owner?.active || !hasPermission(owner.role, 'client.write')) {
-    throw new BusinessRuleError(
-      'invalid_owner',
-      `ownerId ${ownerId} is not an active business user or administrator`,
-      {
-        field: 'ownerId',
-      },
-    );
-  }
-}
 
 async function assertCanTerminate(client: Client, reason: string | null): Promise<void> {
   if (!reason) {
@@ -54,17 +42,8 @@ async function assertCanTerminate(client: Client, reason: string | null): Promis
  * The row lock keeps a concurrent request from terminating it.
  */
 export async function lockOpenClient(clientId: string): Promise<Client> {
-  const client = await Client.findByPk(clientId, { lock: WRITE_LOCK });
-  if (!client) {
-    throw new BusinessRuleError('unknown_reference', `clientId ${clientId} does not exist`, {
-      field: 'clientId',
-    });
-  }
-  if (client.status === 'terminated') {
-    throw new BusinessRuleError('client_terminated', `Client ${clientId} is terminated`, {
-      field: 'clientId',
-    });
-  }
+  const client = await findReference(Client, 'clientId', clientId, { lock: WRITE_LOCK });
+  assertClientNotTerminated(client);
   return client;
 }
 
@@ -72,7 +51,7 @@ export async function createClient(
   context: UserContext,
   body: CreateClientBody,
 ): Promise<ClientResponse> {
-  if (body.ownerId) await assertValidOwner(body.ownerId);
+  if (body.ownerId) assertValidOwner(await findReference(User, 'ownerId', body.ownerId));
   const client = await createAuditedRecord(context, Client, {
     ...body,
     ownerId: body.ownerId ?? context.user.id,
@@ -85,7 +64,9 @@ export async function updateClient(
   client: Client,
   body: UpdateClientBody,
 ): Promise<ClientResponse> {
-  if (body.ownerId && body.ownerId !== client.ownerId) await assertValidOwner(body.ownerId);
+  if (body.ownerId && body.ownerId !== client.ownerId) {
+    assertValidOwner(await findReference(User, 'ownerId', body.ownerId));
+  }
   await updateAuditedRecord(context, client, body);
   return getClient(context, client.id);
 }

@@ -1,22 +1,14 @@
 import { z } from 'zod';
-import { LANGUAGES, ROLES } from '../../domain/enums.ts';
-import { timestampSchema } from '../../http/fields.ts';
+import { LANGUAGES } from '../../domain/enums.ts';
+import { userShape } from '../users/schemas.ts';
 
 const MAX_DEVICE_TOKEN_LENGTH = 1_000;
 
 export const profileSchema = z
   .object({
-    id: z.string(),
-    email: z.string(),
-    displayName: z.string(),
-    role: z.enum(ROLES),
-    partnerId: z.string().nullable(),
-    partnerName: z.string().nullable(),
-    active: z.boolean(),
+    ...userShape,
     language: z.enum(LANGUAGES),
     notificationsEnabled: z.boolean(),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
     companyName: z.string(),
     currency: z.string(),
     timeZone: z.string(),

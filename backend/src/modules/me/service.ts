@@ -1,24 +1,15 @@
 import type { ServiceContext, UserContext } from '../../context.ts';
 import { DeviceToken } from '../../db/models/DeviceToken.ts';
 import { User } from '../../db/models/User.ts';
+import { getUser } from '../users/queries.ts';
 import type { DeviceTokenBody, ProfileResponse, UpdateProfileBody } from './schemas.ts';
 
 export async function getProfile(
   { config }: ServiceContext,
   userId: string,
 ): Promise<ProfileResponse> {
-  const user = await User.findByPk(userId, {
-    include: [{ association: 'partner', attributes: ['name'] }],
-    rejectOnEmpty: true,
-  });
   const { companyName, currency, timeZone } = config;
-  return {
-    ...user.get(),
-    partnerName: user.partner?.name ?? null,
-    companyName,
-    currency,
-    timeZone,
-  };
+  return { ...(await getUser(userId)), companyName, currency, timeZone };
 }
 
 /** Preferences are not business data: they change neither `updatedAt` nor the audit history. */

@@ -1,5 +1,6 @@
 import { Op } from 'sequelize';
 import type { ServiceContext } from '../../context.ts';
+import { insertRows } from '../../db/bulkInsert.ts';
 import { Notification, type NotificationTranslations } from '../../db/models/Notification.ts';
 import { User } from '../../db/models/User.ts';
 import type { NotificationTargetType, NotificationType, Role } from '../../domain/enums.ts';
@@ -30,8 +31,8 @@ export async function notifyUsers(
     where: { active: true, [Op.or]: [{ role: roles }, { id: userIds }] },
     raw: true,
   });
-  await Notification.bulkCreate(
+  await insertRows(
+    Notification,
     users.map(({ id }) => ({ ...content, userId: id, at: context.now })),
-    { returning: false },
   );
 }

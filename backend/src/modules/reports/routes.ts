@@ -1,3 +1,17 @@
-import type { Route } from '../../http/routeTypes.ts';
+import { monthParamsSchema } from '../../http/fields.ts';
+import { defineRoute } from '../../http/route.ts';
+import { reportSchema } from './schemas.ts';
+import { getReport } from './service.ts';
 
-export const reportRoutes: Route[] = [];
+export const reportRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/reports',
+    operationId: 'getReport',
+    summary: 'Get cash-basis income, expense and profit for a month and the 11 before it',
+    permission: 'report.read',
+    query: monthParamsSchema,
+    response: reportSchema,
+    handle: (_context, { query }) => getReport(query.month),
+  }),
+];

@@ -1,1 +1,1 @@
-export const STORE_ERROR_CODES = ['store_archived'] as const;
+export const STORE_ERROR_CODES = ['store_archived', 'invalid_engineer'] as const;

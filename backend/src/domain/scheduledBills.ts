@@ -1,0 +1,45 @@
+import { listBillingCycles, type MonthRange, type ScheduleTerms } from './billingSchedule.ts';
+import type { BillKind } from './enums.ts';
+import { calculateCycleProfit, type ContractAmounts } from './profit.ts';
+
+export interface BillableContract extends ScheduleTerms, ContractAmounts {
+  partnerId: string | null;
+}
+
+export interface CycleAmount {
+  kind: BillKind;
+  amountCents: number;
+  partnerId: string | null;
+  /** The terms that a partner share was calculated from. */
+  shareBasis: ContractAmounts | null;
+}
+
+export interface ScheduledBill extends CycleAmount {
+  periodMonth: string;
+  dueDate: string;
+}
+
+/** Lists what one cycle bills. Without a partner there is no share bill. */
+export function listCycleAmounts(contract: BillableContract): CycleAmount[] {
+  const { clientFeeCents, payableCents, partnerSharePct, partnerId } = contract;
+  const amounts: CycleAmount[] = [
+    { kind: 'receivable', amountCents: clientFeeCents, partnerId: null, shareBasis: null },
+    { kind: 'payable', amountCents: payableCents, partnerId: null, shareBasis: null },
+  ];
+  if (partnerId) {
+    const shareBasis = { clientFeeCents, payableCents, partnerSharePct };
+    const amountCents = calculateCycleProfit(shareBasis).partnerShareCents;
+    amounts.push({ kind: 'partner_share', amountCents, partnerId, shareBasis });
+  }
+  return amounts;
+}
+
+export function listScheduledBills(
+  contract: BillableContract,
+  range?: MonthRange,
+): ScheduledBill[] {
+  const amounts = listCycleAmounts(contract);
+  return listBillingCycles(contract, range).flatMap(({ periodMonth, dueDate }) =>
+    amounts.map((amount) => ({ periodMonth, dueDate, ...amount })),
+  );
+}

@@ -1,0 +1,37 @@
+import type { ServiceContext } from '../../context.ts';
+import { Contract } from '../../db/models/Contract.ts';
+import { formatCurrency } from '../../domain/moneyFormat.ts';
+import type { BillResponse } from '../bills/schemas.ts';
+import { notifyUsers } from '../notifications/writer.ts';
+
+export async function notifyPaymentRecorded(
+  context: ServiceContext,
+  bill: BillResponse,
+  amountCents: number,
+): Promise<void> {
+  const { createdBy } = await Contract.findByPk(bill.contractId, {
+    attributes: ['createdBy'],
+    rejectOnEmpty: true,
+  });
+  const amount = formatCurrency(amountCents, context.config.currency);
+  const titles = {
+    receivable: { en: `Received ${amount}`, zh: `收到回款 ${amount}` },
+    payable: { en: `Paid ${amount} to the operating company`, zh: `已向运营方付款 ${amount}` },
+    partner_share: {
+      en: `Paid ${amount} to ${bill.partnerName}`,
+      zh: `已向${bill.partnerName}支付分成 ${amount}`,
+    },
+  }[bill.kind];
+  const body = `${bill.clientName} · ${bill.contractNumber} · ${bill.periodMonth}`;
+
+  await notifyUsers(
+    context,
+    { roles: ['finance'], userIds: [createdBy] },
+    {
+      type: 'payment_received',
+      targetType: 'bill',
+      targetId: bill.id,
+      translations: { en: { title: titles.en, body }, zh: { title: titles.zh, body } },
+    },
+  );
+}

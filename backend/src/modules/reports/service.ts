@@ -1,0 +1,46 @@
+import { queryRows } from '../../db/sql.ts';
+import {
+  addMonthsToMonth,
+  getFirstDayOfMonth,
+  getLastDayOfMonth,
+  listMonths,
+} from '../../domain/calendar.ts';
+import type { BillKind } from '../../domain/enums.ts';
+import type { MonthFigures, ReportResponse } from './schemas.ts';
+
+const REPORT_MONTH_COUNT = 12;
+
+interface MonthAmount {
+  month: string;
+  kind: BillKind;
+  amountCents: number;
+}
+
+function calculateMonthFigures(month: string, amounts: MonthAmount[]): MonthFigures {
+  let incomeCents = 0;
+  let expenseCents = 0;
+  for (const amount of amounts) {
+    if (amount.month !== month) continue;
+    if (amount.kind === 'receivable') incomeCents += amount.amountCents;
+    else expenseCents += amount.amountCents;
+  }
+  return { month, incomeCents, expenseCents, profitCents: incomeCents - expenseCents };
+}
+
+/** Returns cash-basis figures: a payment counts in the month of its `paidOn` date. */
+export async function getReport(month: string): Promise<ReportResponse> {
+  const firstMonth = addMonthsToMonth(month, 1 - REPORT_MONTH_COUNT);
+  // Grouping by day follows the index and formats one date per group, not one per payment.
+  const dailyAmounts = await queryRows<MonthAmount>(
+    `SELECT to_char(paid_on, 'YYYY-MM') AS month, kind, sum(amount_cents)::bigint AS "amountCents"
+     FROM payments WHERE NOT voided AND paid_on BETWEEN $firstDay AND $lastDay
+     GROUP BY paid_on, kind`,
+    { firstDay: getFirstDayOfMonth(firstMonth), lastDay: getLastDayOfMonth(month) },
+  );
+  return {
+    ...calculateMonthFigures(month, dailyAmounts),
+    months: listMonths(firstMonth, month).map((chartMonth) =>
+      calculateMonthFigures(chartMonth, dailyAmounts),
+    ),
+  };
+}
