@@ -1,7 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
-import { toDateString } from './domain/calendar.ts';
+import { getZonedDateTime } from './domain/companyTime.ts';
 import type { Language, Role } from './domain/enums.ts';
 import type { Mailer } from './mailer.ts';
 
@@ -41,6 +40,6 @@ export interface UserContext extends ServiceContext {
 
 export function createServiceContext(dependencies: Dependencies): ServiceContext {
   const now = dependencies.clock.getNow();
-  const today = toDateString(new TZDate(now, dependencies.config.timeZone));
+  const today = getZonedDateTime(now, dependencies.config.timeZone).date;
   return { ...dependencies, now, today };
 }

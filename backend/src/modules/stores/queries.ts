@@ -1,7 +1,8 @@
 import type { FindOptions } from 'sequelize';
-import type { UserContext } from '../../context.ts';
+import type { Actor, UserContext } from '../../context.ts';
 import { Store } from '../../db/models/Store.ts';
 import { buildSearchCondition, buildWhere } from '../../db/sql.ts';
+import { hasPermission } from '../../domain/permissions.ts';
 import { createNewestFirstKeyset, findPage, mapPage, type Page } from '../../http/paging.ts';
 import { NotFoundError } from '../../http/problems.ts';
 import type { ListStoresQuery, StoreResponse } from './schemas.ts';
@@ -11,15 +12,17 @@ const STORE_KEYSET = createNewestFirstKeyset('"Store"', 'createdAt');
 const NAME_INCLUDES = [
   { association: 'client', attributes: ['name'] },
   { association: 'engineer', attributes: ['displayName'] },
-  { association: 'partner', attributes: ['name'] },
+  { association: 'partner', attributes: ['name', 'defaultSharePct'] },
 ];
 
-function serializeStore(store: Store): StoreResponse {
+function serializeStore(user: Actor, store: Store): StoreResponse {
+  const canReadShare = hasPermission(user.role, 'contract.draft');
   return {
     ...store.get(),
     clientName: store.client.name,
     engineerName: store.engineer?.displayName ?? null,
     partnerName: store.partner?.name ?? null,
+    partnerDefaultSharePct: canReadShare && store.partner ? store.partner.defaultSharePct : null,
   };
 }
 
@@ -37,7 +40,7 @@ export async function findStore(
 }
 
 export async function getStore(context: UserContext, id: string): Promise<StoreResponse> {
-  return serializeStore(await findStore(context, id, { include: NAME_INCLUDES }));
+  return serializeStore(context.user, await findStore(context, id, { include: NAME_INCLUDES }));
 }
 
 export async function listStores(
@@ -54,6 +57,6 @@ export async function listStores(
   );
   return mapPage(
     await findPage(Store, { where, include: NAME_INCLUDES, keyset: STORE_KEYSET }, query),
-    serializeStore,
+    (store) => serializeStore(context.user, store),
   );
 }

@@ -14,6 +14,10 @@ export const storeSchema = z
     engineerName: z.string().nullable(),
     partnerId: z.string().nullable(),
     partnerName: z.string().nullable(),
+    partnerDefaultSharePct: z
+      .number()
+      .nullable()
+      .meta({ description: 'Null unless the user drafts contracts' }),
     stage: z.int(),
     stageUpdatedAt: timestampSchema,
     archived: z.boolean(),

@@ -1,0 +1,58 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/Icon';
+import { getTabTitleKey, ROLE_NAVIGATION, TAB_ICONS, type TabName } from '@/constants/navigation';
+import { colors, sectionColors } from '@/constants/theme';
+import { useCurrentUser } from '@/context/CurrentUserContext';
+import { useReopenForm } from '@/hooks/useReopenForm';
+
+/** Taller than the default, which clips Chinese labels. */
+const TAB_BAR_HEIGHT = 58;
+
+export default function TabsLayout(): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  const insets = useSafeAreaInsets();
+  useReopenForm();
+
+  const { tabs } = ROLE_NAVIGATION[role];
+  const hiddenTabs = (Object.keys(TAB_ICONS) as TabName[]).filter((name) => !tabs.includes(name));
+
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: sectionColors.clients,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarItemStyle: styles.item,
+        tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
+      }}
+    >
+      {tabs.map((name) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(getTabTitleKey(name, role)),
+            tabBarIcon: ({ color }) => <Icon name={TAB_ICONS[name]} size={24} color={color} />,
+          }}
+        />
+      ))}
+      {hiddenTabs.map((name) => (
+        <Tabs.Screen key={name} name={name} options={{ href: null }} />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Each tab starts from its label's width, so that "Reconciliation" fits on a narrow phone.
+  item: { flex: undefined, flexGrow: 1, flexBasis: 'auto' },
+  label: { fontSize: 11, lineHeight: 16 },
+});

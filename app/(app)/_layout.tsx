@@ -1,0 +1,26 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { SessionProvider } from '@/components/shell/SessionProvider';
+import { useProfileSync } from '@/hooks/useAccount';
+import { useSession } from '@/state/session';
+
+function SignedInStack(): ReactNode {
+  useProfileSync();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="index" />
+      <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
+    </Stack>
+  );
+}
+
+export default function SignedInLayout(): ReactNode {
+  const user = useSession((session) => session.user);
+  if (!user) return null;
+  // A change of role or partner changes what the user may see, so it restarts the screens.
+  return (
+    <SessionProvider key={`${user.id}/${user.role}/${user.partnerId}`} user={user}>
+      <SignedInStack />
+    </SessionProvider>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { BillKind } from '@domain/enums';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { MoneyText } from '@/components/ui/MoneyText';
+import { colors, sectionColors } from '@/constants/theme';
+import type { ResultOf } from '@/services/api/types';
+
+interface BillTotalsCardProps {
+  kind: BillKind;
+  page: ResultOf<'listBills'>;
+}
+
+export function BillTotalsCard({ kind, page }: BillTotalsCardProps): ReactNode {
+  const { t } = useTranslation();
+  const figures = [
+    { label: t(`bills.totals.${kind}.due`), cents: page.totals.amountCents, color: colors.text },
+    { label: t(`bills.totals.${kind}.paid`), cents: page.totals.paidCents, color: colors.success },
+    {
+      label: t(`bills.totals.${kind}.outstanding`),
+      cents: page.outstandingCents,
+      color: sectionColors.bills,
+    },
+  ];
+  return (
+    <Card style={styles.card}>
+      {figures.map(({ label, cents, color }) => (
+        <View key={label} style={styles.figure}>
+          <AppText variant="caption">{label}</AppText>
+          <MoneyText cents={cents} color={color} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap' },
+  figure: { flexGrow: 1, gap: 2 },
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CYCLES } from '@domain/enums';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateField } from '@/components/form/DateField';
+import type { FieldProps } from '@/components/form/FieldFrame';
+import { TextField } from '@/components/form/TextField';
+import { Columns } from '@/components/ui/Columns';
+import type { ContractFormValues } from './contractSchema';
+
+export function ContractTermFields({
+  control,
+}: Pick<FieldProps<ContractFormValues>, 'control'>): ReactNode {
+  const { t } = useTranslation();
+  const cycleOptions = CYCLES.map((cycle) => ({
+    value: cycle,
+    label: t(`contracts.cycles.${cycle}`),
+  }));
+  return (
+    <>
+      <TextField
+        control={control}
+        name="number"
+        type="code"
+        label={t('contracts.number')}
+        isRequired
+      />
+      <Columns minColumnWidth={170}>
+        <DateField control={control} name="startDate" label={t('contracts.startDate')} isRequired />
+        <DateField control={control} name="endDate" label={t('contracts.endDate')} isRequired />
+      </Columns>
+      <ChoiceField
+        control={control}
+        name="cycle"
+        label={t('contracts.cycle')}
+        options={cycleOptions}
+        isRequired
+      />
+      <TextField
+        control={control}
+        name="paymentTermDays"
+        type="integer"
+        label={t('contracts.paymentTermDays')}
+        hint={t('contracts.paymentTermHint')}
+      />
+      <Columns>
+        <TextField
+          control={control}
+          name="clientFeeCents"
+          type="decimal"
+          label={t('contracts.clientFee')}
+          hint={t('contracts.clientFeeHint')}
+          isRequired
+        />
+        <TextField
+          control={control}
+          name="payableCents"
+          type="decimal"
+          label={t('contracts.payable')}
+          hint={t('contracts.payableHint')}
+          isRequired
+        />
+      </Columns>
+      <TextField
+        control={control}
+        name="partnerSharePct"
+        type="decimal"
+        label={t('contracts.sharePct')}
+        isRequired
+      />
+    </>
+  );
+}

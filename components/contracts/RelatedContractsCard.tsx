@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedCard } from '@/components/shared/PagedCard';
+import { StatusBadge } from '@/components/shared/StatusBadge';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { useHasPermission } from '@/context/CurrentUserContext';
+import { useContractList } from '@/hooks/useContracts';
+
+interface RelatedContractsCardProps {
+  filter: { clientId: string } | { storeId: string };
+  /** Prefills the new contract's form. Without it there is no add button. */
+  formParams: { clientId: string; clientName: string } | { storeId: string } | undefined;
+}
+
+/** The contracts of a client or a store. */
+export function RelatedContractsCard({ filter, formParams }: RelatedContractsCardProps): ReactNode {
+  const { t } = useTranslation();
+  const canAdd = useHasPermission('contract.draft');
+  return (
+    <PagedCard
+      title={t('common.tabs.contracts')}
+      query={useContractList(filter)}
+      emptyMessage={t('contracts.emptyTitle')}
+      accessory={
+        canAdd &&
+        formParams && (
+          <Button
+            variant="link"
+            icon="add"
+            label={t('contracts.add')}
+            onPress={() => router.push({ pathname: '/contracts/new', params: formParams })}
+          />
+        )
+      }
+      renderItem={({ id, number, cycle, clientFeeCents, status }) => (
+        <ListRow
+          title={number}
+          subtitle={t(`contracts.feePerCycle.${cycle}`, { clientFeeCents })}
+          accessory={<StatusBadge status={status} />}
+          onPress={() => router.push(`/contracts/${id}`)}
+        />
+      )}
+    />
+  );
+}

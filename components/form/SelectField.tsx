@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { inputStyles } from '@/components/ui/inputStyles';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, spacing } from '@/constants/theme';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+interface PickerState<Value> {
+  value: Value;
+  /** Stores `value` in the field and closes the picker. */
+  selectValue: (value: Value) => void;
+  closePicker: () => void;
+}
+
+interface SelectFieldProps<Values extends FieldValues, Value> extends FieldProps<Values> {
+  icon: IconName;
+  /** Returns undefined for an empty value. */
+  formatValue: (value: Value) => string | undefined;
+  renderPicker: (state: PickerState<Value>) => ReactNode;
+}
+
+/** A field that shows its value and opens a picker when it is tapped. */
+export function SelectField<Values extends FieldValues, Value>({
+  control,
+  name,
+  icon,
+  disabled,
+  formatValue,
+  renderPicker,
+  ...frameProps
+}: SelectFieldProps<Values, Value>): ReactNode {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const text = formatValue(field.value);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function selectValue(value: Value): void {
+    setIsOpen(false);
+    field.onChange(value);
+  }
+
+  return (
+    <FieldFrame {...frameProps} errorMessage={fieldState.error?.message}>
+      <Touchable
+        aria-label={frameProps.label}
+        aria-valuetext={text}
+        disabled={disabled}
+        onPress={openPicker}
+        style={[inputStyles.frame, inputStyles.row, fieldState.error && inputStyles.invalidFrame]}
+      >
+        <AppText color={text ? colors.text : colors.textSecondary} style={styles.value}>
+          {text ?? (frameProps.isRequired ? t('common.choose') : t('common.none'))}
+        </AppText>
+        <Icon name={icon} size={18} />
+      </Touchable>
+      {isOpen &&
+        renderPicker({ value: field.value, selectValue, closePicker: () => setIsOpen(false) })}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, paddingVertical: spacing.small },
+});

@@ -1,0 +1,13 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+import { AdaptersContext, type Adapters } from '@/context/AdaptersContext';
+
+const routeContext = require.context('../../app');
+
+export function AppRoot({ adapters }: { adapters: Adapters }): ReactNode {
+  return (
+    <AdaptersContext value={adapters}>
+      <ExpoRoot context={routeContext} />
+    </AdaptersContext>
+  );
+}

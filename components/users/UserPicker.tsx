@@ -1,0 +1,26 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Role } from '@domain/enums';
+import { PickerSheet, type PickerProps } from '@/components/form/PickerSheet';
+import { useUserList } from '@/hooks/useUsers';
+import type { Schemas } from '@/services/api/types';
+
+interface UserPickerProps extends PickerProps<Schemas['VisibleUser']> {
+  role: Role;
+}
+
+/** Picks one of the active users who have `role`. */
+export function UserPicker({ role, ...props }: UserPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState<string>();
+  return (
+    <PickerSheet
+      {...props}
+      query={useUserList({ search, role, active: true })}
+      search={search}
+      onSearch={setSearch}
+      describeItem={({ displayName }) => ({ title: displayName })}
+      emptyMessage={t('users.pickerEmpty')}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { AppRoot } from '@/components/shell/AppRoot';
+import { configureApi } from '@/services/api/httpClient';
+import { phoneAdapters } from '@/services/device/phoneAdapters';
+import { getDevApiUrl } from './apiUrl';
+import { browserAdapters } from './browser/browserAdapters';
+
+const adapters = { ...phoneAdapters, ...(Platform.OS === 'web' ? browserAdapters : {}) };
+
+configureApi({ baseURL: getDevApiUrl() });
+registerRootComponent(() => <AppRoot adapters={adapters} />);

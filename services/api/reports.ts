@@ -1,0 +1,9 @@
+import { callApi } from './httpClient';
+import type { Schemas } from './types';
+
+export type Report = Schemas['Report'];
+export type MonthFigures = Schemas['MonthFigures'];
+
+export function getReport(month: string): Promise<Report> {
+  return callApi('get', '/reports', { query: { month } });
+}
