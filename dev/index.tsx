@@ -5,8 +5,13 @@ import { configureApi } from '@/services/api/httpClient';
 import { phoneAdapters } from '@/services/device/phoneAdapters';
 import { getDevApiUrl } from './apiUrl';
 import { browserAdapters } from './browser/browserAdapters';
+import { FakePushGateway } from './FakePushGateway';
 
-const adapters = { ...phoneAdapters, ...(Platform.OS === 'web' ? browserAdapters : {}) };
+const adapters = {
+  ...phoneAdapters,
+  pushGateway: new FakePushGateway(),
+  ...(Platform.OS === 'web' ? browserAdapters : {}),
+};
 
 configureApi({ baseURL: getDevApiUrl() });
 registerRootComponent(() => <AppRoot adapters={adapters} />);

@@ -1,11 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SessionProvider } from '@/components/shell/SessionProvider';
+import { StageQueueProvider } from '@/components/stores/StageQueueProvider';
 import { useProfileSync } from '@/hooks/useAccount';
+import { useNotificationAlerts } from '@/hooks/useNotificationAlerts';
 import { useSession } from '@/state/session';
 
 function SignedInStack(): ReactNode {
   useProfileSync();
+  useNotificationAlerts();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" />
@@ -20,7 +23,9 @@ export default function SignedInLayout(): ReactNode {
   // A change of role or partner changes what the user may see, so it restarts the screens.
   return (
     <SessionProvider key={`${user.id}/${user.role}/${user.partnerId}`} user={user}>
-      <SignedInStack />
+      <StageQueueProvider>
+        <SignedInStack />
+      </StageQueueProvider>
     </SessionProvider>
   );
 }

@@ -1,4 +1,9 @@
 import { View } from 'react-native';
+import { FakePushGateway } from '@/dev/FakePushGateway';
+import { FakeDeviceLock } from './FakeDeviceLock';
+import { FakeFileSharing } from './FakeFileSharing';
+import { FakePhotoPicker } from './FakePhotoPicker';
+import { createDatabaseOpener } from './sqlite';
 
 /** A test picks a date with `fireEvent(screen.getByTestId('date-picker'), 'select', date)`. */
 function FakeDatePicker(props) {
@@ -8,5 +13,10 @@ function FakeDatePicker(props) {
 export function createFakeAdapters() {
   return {
     DatePicker: FakeDatePicker,
+    deviceLock: new FakeDeviceLock(),
+    fileSharing: new FakeFileSharing(),
+    photoPicker: new FakePhotoPicker(),
+    pushGateway: new FakePushGateway(),
+    openDatabase: createDatabaseOpener(),
   };
 }

@@ -1,0 +1,3 @@
+import type { DeviceLock } from '@/services/device/deviceLock';
+
+export const browserDeviceLock: DeviceLock = {};

@@ -1,0 +1,3 @@
+import type { FileSharing } from '@/services/device/fileSharing';
+
+export const browserFileSharing: FileSharing = {};

@@ -1,0 +1,3 @@
+export type PushGateway = object;
+
+export const phonePushGateway: PushGateway = {};
