@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Role } from '@domain/enums';
 import { PickerSheet, type PickerProps } from '@/components/form/PickerSheet';
 import { useUserList } from '@/hooks/useUsers';
-import type { Schemas } from '@/services/api/types';
+import type { VisibleUser } from '@/services/api/users';
 
-interface UserPickerProps extends PickerProps<Schemas['VisibleUser']> {
+interface UserPickerProps extends PickerProps<VisibleUser> {
   role: Role;
 }
 
