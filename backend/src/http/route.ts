@@ -145,10 +145,13 @@ export function defineRoute<
       const context = await authenticateRequest(createServiceContext(dependencies), request);
       assertPermission(context.user, definition.permission);
       await readBody(definition, request, response);
-      const result =
+      const pendingResult =
         definition.method === 'get'
-          ? await processRequest(context, request)
-          : await runInTransaction(() => processRequest(context, request));
+          ? processRequest(context, request)
+          : runInTransaction(() => processRequest(context, request));
+      const result = await pendingResult.finally(() =>
+        definition.bodyFormat?.deleteFiles?.(dependencies, request),
+      );
       await sendResult(definition, response, result);
     },
   };

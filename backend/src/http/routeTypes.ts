@@ -8,6 +8,8 @@ export interface BodyFormat {
   contentType: string;
   /** Middleware that sets `request.body`. It runs after authentication and the role check. */
   parser: RequestHandler;
+  /** Deletes the files of a parsed request. It runs after the transaction, whatever its outcome. */
+  deleteFiles?(dependencies: Dependencies, request: Request): Promise<void>;
 }
 
 /** The result of a route that declares `fileContentType`. */

@@ -47,6 +47,7 @@ CREATE TABLE stage_events (
   CHECK (abs(to_stage - from_stage) = 1)
 );
 CREATE INDEX stage_events_store ON stage_events (store_id, at, id);
+CREATE INDEX stage_events_photos ON stage_events USING gin (photo_ids);
 
 CREATE TABLE comments (
   id uuid PRIMARY KEY,

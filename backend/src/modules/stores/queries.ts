@@ -2,6 +2,7 @@ import type { FindOptions } from 'sequelize';
 import type { Actor, UserContext } from '../../context.ts';
 import { Store } from '../../db/models/Store.ts';
 import { buildSearchCondition, buildWhere } from '../../db/sql.ts';
+import { WRITE_LOCK } from '../../db/transaction.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { createNewestFirstKeyset, findPage, mapPage, type Page } from '../../http/paging.ts';
 import { NotFoundError } from '../../http/problems.ts';
@@ -37,6 +38,10 @@ export async function findStore(
   });
   if (!store) throw new NotFoundError('Store', id);
   return store;
+}
+
+export function lockStore(context: UserContext, id: string): Promise<Store> {
+  return findStore(context, id, { lock: WRITE_LOCK });
 }
 
 export async function getStore(context: UserContext, id: string): Promise<StoreResponse> {

@@ -1,13 +1,15 @@
 import { idParamsSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
-import { getStore, listStores } from './queries.ts';
+import { getStore, listStores, lockStore } from './queries.ts';
 import {
   createStoreBodySchema,
   listStoresQuerySchema,
   storePageSchema,
   storeSchema,
+  updateStoreBodySchema,
 } from './schemas.ts';
-import { createStore } from './service.ts';
+import { createStore, updateStore } from './service.ts';
+import { timelineRoutes } from './timelineRoutes.ts';
 
 export const storeRoutes = [
   defineRoute({
@@ -42,4 +44,18 @@ export const storeRoutes = [
     response: storeSchema,
     handle: (context, { params }) => getStore(context, params.id),
   }),
+  defineRoute({
+    method: 'patch',
+    path: '/stores/:id',
+    operationId: 'updateStore',
+    summary: 'Edit, reassign, archive or restore a store',
+    permission: 'store.write',
+    idempotent: true,
+    params: idParamsSchema,
+    body: updateStoreBodySchema,
+    response: storeSchema,
+    load: (context, { id }) => lockStore(context, id),
+    handle: (context, { record, body }) => updateStore(context, record, body),
+  }),
+  ...timelineRoutes,
 ];
