@@ -1,3 +1,4 @@
+import { Logger, runMigrations } from 'graphile-worker';
 import { SequelizeStorage, Umzug } from 'umzug';
 import { OperatorError } from '../operatorError.ts';
 import { closeDatabase, connectDatabase, getSequelize } from './connection.ts';
@@ -13,10 +14,17 @@ function createMigrator(): Umzug {
   });
 }
 
+/** graphile-worker versions its own schema. It throws on failure, so its log is discarded. */
+function migrateJobQueue(databaseUrl: string): Promise<void> {
+  const silentLogger = new Logger(() => () => undefined);
+  return runMigrations({ connectionString: databaseUrl, logger: silentLogger });
+}
+
 /** Applies the pending migrations to `databaseUrl` in one transaction and returns their names. */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   await connectDatabase(databaseUrl, { hasQueryTimeouts: false });
   try {
+    await migrateJobQueue(databaseUrl);
     const appliedMigrations = await runInTransaction(() => createMigrator().up());
     return appliedMigrations.map(({ name }) => name);
   } finally {

@@ -12,6 +12,22 @@ CREATE TABLE notifications (
   at timestamptz(3) NOT NULL
 );
 CREATE INDEX notifications_user ON notifications (user_id, at, id);
+CREATE INDEX notifications_unread ON notifications (user_id, at, id)
+  INCLUDE (target_type, target_id) WHERE NOT read;
+
+-- The reminders that have been written. Bills are never deleted, so bill_id needs no foreign key,
+-- whose check would lock each of the bills that fall due together.
+CREATE TABLE bill_reminders (
+  bill_id uuid NOT NULL,
+  type text COLLATE "C" NOT NULL CHECK (type IN ('due_soon', 'overdue')),
+  PRIMARY KEY (bill_id, type)
+);
+
+-- The company's date on which each daily job last completed.
+CREATE TABLE daily_job_runs (
+  name text PRIMARY KEY,
+  last_run_date date NOT NULL
+);
 
 CREATE TABLE device_tokens (
   token text PRIMARY KEY,

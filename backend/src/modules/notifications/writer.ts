@@ -20,19 +20,28 @@ export interface NotificationContent {
   targetParams?: Record<string, string>;
 }
 
-/** Writes one notification for each active user who has one of `roles` or one of `userIds`. */
-export async function notifyUsers(
-  context: ServiceContext,
-  { roles = [], userIds = [] }: Recipients,
-  content: NotificationContent,
-): Promise<void> {
+/** Returns the IDs of the active users who have one of `roles` or one of `userIds`. */
+export async function listRecipientIds({
+  roles = [],
+  userIds = [],
+}: Recipients): Promise<string[]> {
   const users = await User.findAll({
     attributes: ['id'],
     where: { active: true, [Op.or]: [{ role: roles }, { id: userIds }] },
     raw: true,
   });
+  return users.map(({ id }) => id);
+}
+
+/** Writes one notification for each active user among `recipients`. */
+export async function notifyUsers(
+  context: ServiceContext,
+  recipients: Recipients,
+  content: NotificationContent,
+): Promise<void> {
+  const userIds = await listRecipientIds(recipients);
   await insertRows(
     Notification,
-    users.map(({ id }) => ({ ...content, userId: id, at: context.now })),
+    userIds.map((userId) => ({ ...content, userId, at: context.now })),
   );
 }
