@@ -72,3 +72,14 @@ export function listBillingCycles(terms: ScheduleTerms, range: MonthRange = {}):
   }
   return cycles;
 }
+
+/** Returns the date on which the cycle after the last one of `term` would start. */
+export function getNextCycleStartDate(term: ContractTerm): string {
+  return getCycleStartDate(term, countCycles(term));
+}
+
+/** Returns the term that continues `term` with as many cycles, skipping and repeating no month. */
+export function getRenewalTerm(term: ContractTerm): ContractTerm {
+  const renewal = { startDate: getNextCycleStartDate(term), cycle: term.cycle };
+  return { ...renewal, endDate: addDaysToDate(getCycleStartDate(renewal, countCycles(term)), -1) };
+}

@@ -16,6 +16,8 @@ CREATE TABLE contracts (
   partner_share_pct numeric(5, 2) NOT NULL CHECK (partner_share_pct BETWEEN 0 AND 100),
   payment_term_days integer NOT NULL CHECK (payment_term_days BETWEEN 0 AND 180),
   first_billing_month text COLLATE "C",
+  -- The bills of dropped cycles that an early end could not void.
+  kept_bill_ids uuid[] NOT NULL DEFAULT '{}',
   status text NOT NULL CHECK (status IN ('draft', 'active', 'ended', 'voided')),
   created_by uuid NOT NULL REFERENCES users,
   created_at timestamptz(3) NOT NULL,
@@ -29,4 +31,13 @@ CREATE INDEX contracts_parent ON contracts (parent_id) WHERE parent_id IS NOT NU
 CREATE INDEX contracts_partner ON contracts (partner_id, client_id);
 CREATE UNIQUE INDEX contracts_one_renewal ON contracts (renewed_from_id)
   WHERE renewed_from_id IS NOT NULL AND status <> 'voided';
+CREATE INDEX contracts_active_end ON contracts (end_date, id) WHERE status = 'active';
+
+-- One row per reminder that was written. A changed end date gets its own reminders.
+CREATE TABLE renewal_reminders (
+  contract_id uuid REFERENCES contracts,
+  end_date date,
+  lead_days integer,
+  PRIMARY KEY (contract_id, end_date, lead_days)
+);
 `;

@@ -30,6 +30,7 @@ export class Contract extends Model<InferAttributes<Contract>, InferCreationAttr
   declare partnerSharePct: number;
   declare paymentTermDays: CreationOptional<number>;
   declare firstBillingMonth: CreationOptional<string | null>;
+  declare keptBillIds: CreationOptional<string[]>;
   declare status: CreationOptional<ContractStatus>;
   declare createdBy: string;
   declare createdAt: Date;
@@ -60,6 +61,7 @@ export function initContract(sequelize: Sequelize): void {
       partnerSharePct: definePercentColumn('partnerSharePct'),
       paymentTermDays: { type: DataTypes.INTEGER, defaultValue: 0 },
       firstBillingMonth: DataTypes.TEXT,
+      keptBillIds: { type: DataTypes.ARRAY(DataTypes.UUID), defaultValue: () => [] },
       status: { type: DataTypes.TEXT, defaultValue: 'draft' },
       createdBy: DataTypes.UUID,
       createdAt: DataTypes.DATE,

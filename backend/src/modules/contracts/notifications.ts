@@ -23,3 +23,28 @@ export function notifyDraftCreated(
     },
   );
 }
+
+export function notifyBillsKept(
+  context: ServiceContext,
+  { id, number, clientName }: ContractResponse,
+): Promise<void> {
+  return notifyUsers(
+    context,
+    { roles: ['finance'] },
+    {
+      type: 'system',
+      targetType: 'contract',
+      targetId: id,
+      translations: {
+        en: {
+          title: 'Bills to review after an early end',
+          body: `${number} for ${clientName} ended early. Some bills of its dropped cycles could not be voided.`,
+        },
+        zh: {
+          title: '合同提前终止，有账单待核对',
+          body: `${clientName}的合同 ${number} 已提前终止，部分已取消周期的账单未能作废。`,
+        },
+      },
+    },
+  );
+}

@@ -5,13 +5,29 @@ import { buildSearchCondition, buildWhere } from '../../db/sql.ts';
 import { WRITE_LOCK } from '../../db/transaction.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { calculateContractProfit, calculateTermTotals } from '../../domain/profit.ts';
-import { createNewestFirstKeyset, findPage, mapPage, type Page } from '../../http/paging.ts';
+import { dateField, idField } from '../../http/fields.ts';
+import {
+  createNewestFirstKeyset,
+  findPage,
+  mapPage,
+  type Keyset,
+  type Page,
+} from '../../http/paging.ts';
 import { NotFoundError } from '../../http/problems.ts';
 import { buildStoreScope } from '../stores/scope.ts';
+import { getBillingDetail } from './billing.ts';
+import { buildExpiringCondition, getRenewalDetail } from './renewalQueries.ts';
 import type { ContractDetailResponse, ContractResponse, ListContractsQuery } from './schemas.ts';
 import { buildContractScope } from './scope.ts';
 
 const CONTRACT_KEYSET = createNewestFirstKeyset('"Contract"', 'createdAt');
+const END_DATE_KEYSET: Keyset<Contract> = {
+  direction: 'ASC',
+  columns: [
+    { sql: '"Contract".end_date', field: 'endDate', schema: dateField },
+    { sql: '"Contract".id', field: 'id', schema: idField },
+  ],
+};
 
 /** A store or a parent outside the user's scope is not joined, so the contract appears to have none. */
 function buildNameIncludes(user: Actor): Includeable[] {
@@ -84,6 +100,8 @@ export async function getContractDetail(
   });
   const detail = {
     ...serializeContract(contract),
+    ...(await getBillingDetail(context, contract)),
+    ...(await getRenewalDetail(user, contract)),
     children: children.map(serializeContract),
     profit: calculateContractProfit(contract),
     totals: calculateTermTotals([
@@ -95,7 +113,7 @@ export async function getContractDetail(
 }
 
 export async function listContracts(
-  { user }: UserContext,
+  { user, today }: UserContext,
   query: ListContractsQuery,
 ): Promise<Page<ContractResponse>> {
   const where = buildWhere(
@@ -106,12 +124,17 @@ export async function listContracts(
         query.search,
       ),
       query.canBeParent ? `"Contract".parent_id IS NULL AND "Contract".status <> 'voided'` : 'TRUE',
+      query.expiring ? buildExpiringCondition(today, user) : 'TRUE',
     ],
     { status: query.status, clientId: query.clientId, '$store.id$': query.storeId },
   );
   const page = await findPage(
     Contract,
-    { where, include: buildNameIncludes(user), keyset: CONTRACT_KEYSET },
+    {
+      where,
+      include: buildNameIncludes(user),
+      keyset: query.expiring ? END_DATE_KEYSET : CONTRACT_KEYSET,
+    },
     query,
   );
   return mapPage(page, serializeContract);

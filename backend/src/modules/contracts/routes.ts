@@ -1,14 +1,24 @@
-import { idParamsSchema, versionBodySchema } from '../../http/fields.ts';
+import { idParamsSchema, reasonBodySchema, versionBodySchema } from '../../http/fields.ts';
+import { pageQuerySchema } from '../../http/paging.ts';
 import { defineRoute } from '../../http/route.ts';
+import { historyPageSchema } from '../audit/schemas.ts';
 import { activateContract } from './activation.ts';
-import { createDraft } from './drafts.ts';
-import { getContractDetail, listContracts, lockContract } from './queries.ts';
+import { createDraft, deleteDraft } from './drafts.ts';
+import { lockEditableContract, updateContract } from './editing.ts';
+import { endContract } from './ending.ts';
+import { listContractHistory } from './history.ts';
+import { findContract, getContractDetail, listContracts, lockContract } from './queries.ts';
+import { renewContract } from './renewal.ts';
 import {
   contractDetailSchema,
   contractPageSchema,
   createContractBodySchema,
+  endContractBodySchema,
   listContractsQuerySchema,
+  renewContractBodySchema,
+  updateContractBodySchema,
 } from './schemas.ts';
+import { voidContract } from './voiding.ts';
 
 export const contractRoutes = [
   defineRoute({
@@ -55,5 +65,79 @@ export const contractRoutes = [
     response: contractDetailSchema,
     load: (context, { id }) => lockContract(context, id),
     handle: (context, { record }) => activateContract(context, record),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/contracts/:id',
+    operationId: 'updateContract',
+    summary: 'Edit a draft or, as an administrator, an activated contract',
+    permission: 'contract.draft',
+    params: idParamsSchema,
+    body: updateContractBodySchema,
+    response: contractDetailSchema,
+    load: (context, { id }) => lockEditableContract(context, id),
+    handle: (context, { record, body }) => updateContract(context, record, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/contracts/:id',
+    operationId: 'deleteContract',
+    summary: 'Delete a draft, as its creator or an administrator',
+    permission: 'contract.draft',
+    params: idParamsSchema,
+    load: (context, { id }) => lockContract(context, id),
+    handle: (context, { record }) => deleteDraft(context, record),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/contracts/:id/end',
+    operationId: 'endContract',
+    summary: 'End an active contract early and void the unpaid bills of its dropped cycles',
+    permission: 'contract.end',
+    idempotent: true,
+    params: idParamsSchema,
+    body: endContractBodySchema,
+    response: contractDetailSchema,
+    load: (context, { id }) => lockContract(context, id),
+    handle: (context, { record, body }) => endContract(context, record, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/contracts/:id/void',
+    operationId: 'voidContract',
+    summary: 'Void a contract and its bills',
+    permission: 'record.void',
+    idempotent: true,
+    params: idParamsSchema,
+    body: reasonBodySchema,
+    response: contractDetailSchema,
+    load: (context, { id }) => lockContract(context, id),
+    handle: (context, { record, body }) => voidContract(context, record, body.reason),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/contracts/:id/renew',
+    operationId: 'renewContract',
+    summary: 'Create a linked draft that continues a contract; omitted terms are carried over',
+    permission: 'contract.draft',
+    idempotent: true,
+    params: idParamsSchema,
+    body: renewContractBodySchema,
+    status: 201,
+    response: contractDetailSchema,
+    load: (context, { id }) => lockContract(context, id),
+    handle: (context, { record, body }) => renewContract(context, record, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/contracts/:id/history',
+    operationId: 'listContractHistory',
+    summary: "List a contract's audit events, newest first; a partner gets only the status changes",
+    permission: 'contract.read',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: historyPageSchema,
+    load: (context, { id }) => findContract(context, id),
+    handle: (context, { record, query }) => listContractHistory(context.user, record.id, query),
   }),
 ];

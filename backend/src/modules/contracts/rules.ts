@@ -15,6 +15,18 @@ interface ParentContract extends Terms {
   status: ContractStatus;
 }
 
+export function assertDraft({ id, status }: { id: string; status: ContractStatus }): void {
+  if (status !== 'draft') {
+    throw new BusinessRuleError('contract_not_draft', `Contract ${id} has the status ${status}`);
+  }
+}
+
+export function assertNotVoided({ id, status }: { id: string; status: ContractStatus }): void {
+  if (status === 'voided') {
+    throw new BusinessRuleError('contract_voided', `Contract ${id} is voided`);
+  }
+}
+
 export function assertEndAfterStart({ startDate, endDate }: Omit<Terms, 'clientId'>): void {
   if (endDate <= startDate) {
     throw new BusinessRuleError(

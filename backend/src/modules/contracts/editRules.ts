@@ -1,0 +1,79 @@
+// Rules on editing a contract that has bills. They run no query.
+import { getMonthOfDate } from '../../domain/calendar.ts';
+import type { BillKind } from '../../domain/enums.ts';
+import { listScheduledBills, type BillableContract } from '../../domain/scheduledBills.ts';
+import { BusinessRuleError } from '../../http/problems.ts';
+
+export const LOCKABLE_FIELDS = ['clientId', 'storeId', 'startDate', 'cycle', 'partnerId'] as const;
+type LockableField = (typeof LOCKABLE_FIELDS)[number];
+
+const PRICE_FIELDS = [
+  'clientFeeCents',
+  'payableCents',
+  'partnerSharePct',
+  'paymentTermDays',
+] as const;
+
+interface Terms extends BillableContract {
+  clientId: string;
+  storeId: string | null;
+}
+
+interface ExistingBill {
+  kind: BillKind;
+  periodMonth: string;
+  voided: boolean;
+}
+
+/** Any bill, even a voided one, locks all but the partner, which a non-voided share bill locks. */
+export function listLockedFields(bills: ExistingBill[]): LockableField[] {
+  if (bills.length === 0) return [];
+  const hasShareBill = bills.some(({ kind, voided }) => kind === 'partner_share' && !voided);
+  return LOCKABLE_FIELDS.filter((field) => field !== 'partnerId' || hasShareBill);
+}
+
+export function hasPriceChange(oldTerms: Terms, newTerms: Terms): boolean {
+  return PRICE_FIELDS.some((field) => oldTerms[field] !== newTerms[field]);
+}
+
+/** A bill up to `month` that was generated after the edit would get the new amounts too early. */
+function assertBilledThrough(month: string, terms: Terms, bills: ExistingBill[]): void {
+  const billedKeys = new Set(bills.map(({ periodMonth, kind }) => `${periodMonth} ${kind}`));
+  const missingBill = listScheduledBills(terms, { toMonth: month }).find(
+    ({ periodMonth, kind }) => !billedKeys.has(`${periodMonth} ${kind}`),
+  );
+  if (missingBill) {
+    throw new BusinessRuleError(
+      'unbilled_cycle',
+      `The amounts cannot change before the ${missingBill.kind} bill of ${missingBill.periodMonth} is generated`,
+      { params: { month: missingBill.periodMonth } },
+    );
+  }
+}
+
+export function assertBillsAllowEdit(
+  oldTerms: Terms,
+  newTerms: Terms,
+  bills: ExistingBill[],
+  today: string,
+): void {
+  if (bills.length === 0) return;
+  const field = listLockedFields(bills).find((name) => oldTerms[name] !== newTerms[name]);
+  if (field) {
+    throw new BusinessRuleError(
+      field === 'partnerId' ? 'locked_by_share_bills' : 'locked_by_bills',
+      `${field} cannot change because bills depend on it`,
+      { field },
+    );
+  }
+  if (newTerms.endDate < oldTerms.endDate) {
+    throw new BusinessRuleError(
+      'end_date_shortened',
+      `endDate ${newTerms.endDate} is before ${oldTerms.endDate}; only ending the contract shortens it`,
+      { field: 'endDate' },
+    );
+  }
+  if (hasPriceChange(oldTerms, newTerms)) {
+    assertBilledThrough(getMonthOfDate(today), newTerms, bills);
+  }
+}
