@@ -8,9 +8,13 @@ const EMAIL_PATTERN = /^[a-z0-9.!#$%&'*+/=?^_`{|}~-]+@[a-z0-9-]+(\.[a-z0-9-]+)+$
 const PHONE_SEPARATORS = /[\s().\u2010-\u2015-]/g;
 const PHONE_PATTERN = new RegExp(`^\\+?\\d{${MIN_PHONE_DIGITS},${MAX_PHONE_DIGITS}}$`);
 
+export function removeInvisibleMarks(text: string): string {
+  return text.replace(INVISIBLE_MARKS, '');
+}
+
 /** Converts full-width characters to ASCII, including `。`, which NFKC leaves unchanged. */
 export function normalizeWidth(text: string): string {
-  return text.normalize('NFKC').replaceAll('。', '.').replace(INVISIBLE_MARKS, '').trim();
+  return removeInvisibleMarks(text.normalize('NFKC').replaceAll('。', '.')).trim();
 }
 
 function parseOptionalText(text: string, maxLength: number): ParseResult<string> {
