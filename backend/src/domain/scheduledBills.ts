@@ -1,6 +1,9 @@
 import { listBillingCycles, type MonthRange, type ScheduleTerms } from './billingSchedule.ts';
-import type { BillKind } from './enums.ts';
+import type { BillKind, ContractStatus } from './enums.ts';
 import { calculateCycleProfit, type ContractAmounts } from './profit.ts';
+
+/** An ended contract is included, because its last cycles may still be unbilled. */
+export const BILLABLE_CONTRACT_STATUSES: ContractStatus[] = ['active', 'ended'];
 
 export interface BillableContract extends ScheduleTerms, ContractAmounts {
   partnerId: string | null;

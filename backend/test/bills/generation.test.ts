@@ -1,14 +1,11 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addDaysToDate, getMonthOfDate, listMonths } from '../../src/domain/calendar.ts';
+import { generateBills, insertClosedPeriod, listBills } from '../support/billing.ts';
 import { createBill, createContract, createPartner, createUser } from '../support/factories.ts';
-import { requestAs, resetTestState, setUpTestServer } from '../support/server.ts';
+import { clock, requestAs, resetTestState, setUpTestServer } from '../support/server.ts';
 
 setUpTestServer();
-
-function generateBills(user, month) {
-  return requestAs(user).post('/bills/generate').query({ month });
-}
 
 it('creates a receivable, a payable and a share bill for a contract with a partner', async () => {
   const user = await createUser('finance');
@@ -45,6 +42,28 @@ it('creates each bill once in 10 simultaneous generations', async () => {
   );
 
   expect(responses.map(({ body }) => body.createdCount).sort()).toEqual([...Array(9).fill(0), 2]);
+});
+
+it("creates August's bills once when August is generated in September", async () => {
+  clock.setNow('2026-09-10T02:00:00Z');
+  const user = await createUser('finance');
+  await createContract();
+
+  await generateBills(user, '2026-08');
+  await generateBills(user, '2026-08');
+
+  expect((await listBills(user)).items).toMatchObject([
+    { kind: 'payable', periodMonth: '2026-08', dueDate: '2026-08-31' },
+    { kind: 'receivable', periodMonth: '2026-08', dueDate: '2026-08-31' },
+  ]);
+});
+
+it('refuses a closed month', async () => {
+  await insertClosedPeriod('2026-02');
+
+  const response = await generateBills(await createUser('finance'), '2026-02');
+
+  expect(response.body.code).toBe('month_closed');
 });
 
 it('does not recreate a voided bill', async () => {

@@ -1,14 +1,9 @@
 import { expect, it } from 'vitest';
+import { getBill, insertClosedPeriod, postBillAction, postPayment } from '../support/billing.ts';
 import { createBill, createUser } from '../support/factories.ts';
 import { requestAs, setUpTestServer } from '../support/server.ts';
 
 setUpTestServer();
-
-function postPayment(user, bill, body) {
-  return requestAs(user)
-    .post(`/bills/${bill.id}/payments`)
-    .send({ paidOn: '2026-03-15', reference: 'T-1', updatedAt: bill.updatedAt, ...body });
-}
 
 it('makes a bill partial after a payment below its amount', async () => {
   const response = await postPayment(await createUser('finance'), await createBill(), {
@@ -96,4 +91,43 @@ it('settles a bill with one payment for its balance', async () => {
     status: 'settled',
     payments: [{ amountCents: 400_000 }, { amountCents: 600_000 }],
   });
+});
+
+it('refuses to settle a bill of 100.00 after payments of 70.00 and 30.00', async () => {
+  const user = await createUser('finance');
+  const bill = await createBill({ amountCents: 10_000, paidCents: 7_000 });
+  const { body: paidBill } = await postPayment(user, bill, { amountCents: 3_000 });
+
+  const response = await postBillAction(user, paidBill, 'settle', { paidOn: '2026-03-15' });
+
+  expect(response.body.code).toBe('bill_settled');
+  expect((await getBill(user, bill)).payments).toHaveLength(2);
+});
+
+it('rejects a payment of zero', async () => {
+  const response = await postPayment(await createUser('finance'), await createBill(), {
+    amountCents: 0,
+  });
+
+  expect(response.body.errors).toMatchObject([{ field: 'amountCents', code: 'too_small' }]);
+});
+
+it('rejects a payment on a voided bill', async () => {
+  const bill = await createBill({ voided: true });
+
+  const response = await postPayment(await createUser('finance'), bill, { amountCents: 1 });
+
+  expect(response.body.code).toBe('bill_voided');
+});
+
+it.each([
+  ['2026-02-28', 422],
+  ['2026-03-01', 200],
+])("answers a payment dated %s on closed February's bill with %i", async (paidOn, status) => {
+  const bill = await createBill({ periodMonth: '2026-02' });
+  await insertClosedPeriod('2026-02');
+
+  const response = await postPayment(await createUser('finance'), bill, { amountCents: 1, paidOn });
+
+  expect(response.status).toBe(status);
 });

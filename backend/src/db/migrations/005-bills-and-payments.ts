@@ -22,7 +22,9 @@ CREATE TABLE bills (
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL,
   CONSTRAINT bills_not_overpaid CHECK (paid_cents + written_off_cents <= amount_cents),
-  CHECK (NOT voided OR paid_cents = 0),
+  CONSTRAINT bills_voided_unpaid CHECK (NOT voided OR paid_cents + written_off_cents = 0),
+  CONSTRAINT bills_write_off_covers_balance
+    CHECK (written_off_cents IN (0, amount_cents - paid_cents)),
   CHECK ((written_off_cents > 0) = (written_off_on IS NOT NULL)),
   CHECK ((kind = 'partner_share') = (partner_id IS NOT NULL))
 );
@@ -30,6 +32,10 @@ CREATE TABLE bills (
 CREATE UNIQUE INDEX bills_one_per_period
   ON bills (contract_id, period_month, kind, nullif(voided, true));
 CREATE INDEX bills_period ON bills (period_month, id);
+-- Includes the columns of the totals and the status, so that a tab's totals need no table access.
+CREATE INDEX bills_kind_period ON bills (kind, period_month, id)
+  INCLUDE (amount_cents, paid_cents, written_off_cents, balance_cents, due_date, voided);
+CREATE INDEX bills_due_date ON bills (due_date, kind);
 CREATE INDEX bills_client ON bills (client_id, kind, period_month);
 CREATE INDEX bills_partner ON bills (partner_id, period_month) WHERE partner_id IS NOT NULL;
 
@@ -49,5 +55,6 @@ CREATE TABLE payments (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX payments_bill ON payments (bill_id);
-CREATE INDEX payments_report ON payments (paid_on, kind) INCLUDE (amount_cents) WHERE NOT voided;
+CREATE INDEX payments_report ON payments (paid_on, kind) INCLUDE (amount_cents, bill_id)
+  WHERE NOT voided;
 `;

@@ -1,61 +1,105 @@
+import type { FindOptions } from 'sequelize';
 import type { UserContext } from '../../context.ts';
 import { Bill } from '../../db/models/Bill.ts';
-import { Payment } from '../../db/models/Payment.ts';
-import { buildWhere, queryRow, queryRows } from '../../db/sql.ts';
+import { buildWhere, queryRows } from '../../db/sql.ts';
 import { WRITE_LOCK } from '../../db/transaction.ts';
-import { idField, monthField } from '../../http/fields.ts';
-import {
-  buildCursorCondition,
-  buildOrderClause,
-  createPage,
-  type Keyset,
-} from '../../http/paging.ts';
+import { calculateCashFigures, sumField } from '../../domain/cashFlow.ts';
+import type { BillKind } from '../../domain/enums.ts';
+import { hasPermission } from '../../domain/permissions.ts';
+import { createPage, mapPage, type Page } from '../../http/paging.ts';
 import { assertPermission, NotFoundError } from '../../http/problems.ts';
+import { listBillPayments, listMonthPayments } from '../payments/queries.ts';
 import type {
   BillDetailResponse,
+  BillFilter,
   BillPageResponse,
   BillResponse,
   ListBillsQuery,
-  PaymentResponse,
 } from './schemas.ts';
 import { buildBillScope } from './scope.ts';
-import { buildBillColumns, buildBillSource } from './sql.ts';
+import {
+  BILL_KEYSET,
+  buildBillPageQuery,
+  buildBillSource,
+  buildReceivableStatusColumn,
+} from './sql.ts';
 
-const BILL_KEYSET: Keyset<BillResponse> = {
-  direction: 'DESC',
-  columns: [
-    { sql: 'bills.period_month', field: 'periodMonth', schema: monthField },
-    { sql: 'bills.id', field: 'id', schema: idField },
-  ],
-};
+interface KindTotals {
+  kind: BillKind;
+  amountCents: number;
+  paidCents: number;
+  balanceCents: number;
+  monthPaidCents: number;
+}
 
-export async function lockBill(context: UserContext, id: string): Promise<Bill> {
+export async function findBill(
+  context: UserContext,
+  id: string,
+  options: Pick<FindOptions, 'lock'> = {},
+): Promise<Bill> {
   const bill = await Bill.findOne({
+    ...options,
     where: buildWhere([buildBillScope(context.user)], { id }),
-    lock: WRITE_LOCK,
   });
   if (!bill) throw new NotFoundError('Bill', id);
   return bill;
 }
 
-async function listPayments(billId: string): Promise<PaymentResponse[]> {
-  const payments = await Payment.findAll({
-    where: { billId },
-    include: [{ association: 'recorder', attributes: ['displayName'] }],
-    order: ['paidOn', 'id'],
-  });
-  return payments.map((payment) => ({
-    ...payment.get(),
-    recordedByName: payment.recorder.displayName,
-  }));
+export function lockBill(context: UserContext, id: string): Promise<Bill> {
+  return findBill(context, id, { lock: WRITE_LOCK });
+}
+
+function selectBills(
+  context: UserContext,
+  query: ListBillsQuery & { id?: string },
+): Promise<BillResponse[]> {
+  const extraColumns = hasPermission(context.user.role, 'bill.write')
+    ? [buildReceivableStatusColumn(context.today)]
+    : [];
+  return queryRows(buildBillPageQuery(context, query, extraColumns));
 }
 
 export async function getBillDetail(context: UserContext, id: string): Promise<BillDetailResponse> {
-  const [bill] = await queryRows<BillResponse>(
-    `SELECT ${buildBillColumns(context.today)} ${buildBillSource(context, { id })}`,
-  );
+  const [bill] = await selectBills(context, { id, limit: 1 });
   if (!bill) throw new NotFoundError('Bill', id);
-  return { ...bill, payments: await listPayments(id) };
+  return { ...bill, payments: await listBillPayments(context, id) };
+}
+
+async function findBillPage(
+  context: UserContext,
+  query: ListBillsQuery,
+): Promise<Page<BillResponse>> {
+  const page = createPage(await selectBills(context, query), BILL_KEYSET, query.limit);
+  if (!query.paidMonth) return page;
+
+  const billIds = page.items.map(({ id }) => id);
+  const payments = await listMonthPayments(context, billIds, query.paidMonth);
+  return mapPage(page, (bill) => ({
+    ...bill,
+    monthPayments: payments.filter(({ billId }) => billId === bill.id),
+  }));
+}
+
+async function calculateTotals(
+  context: UserContext,
+  filter: BillFilter,
+): Promise<Pick<BillPageResponse, 'totals' | 'outstandingCents' | 'paidMonthFigures'>> {
+  const rows = await queryRows<KindTotals>(
+    `SELECT bills.kind, sum(bills.amount_cents)::bigint AS "amountCents",
+       sum(bills.paid_cents)::bigint AS "paidCents",
+       sum(bills.balance_cents)::bigint AS "balanceCents",
+       ${filter.paidMonth ? 'sum(month_paid_cents)::bigint' : '0'} AS "monthPaidCents"
+     ${buildBillSource(context, filter)} AND NOT bills.voided GROUP BY bills.kind`,
+  );
+  const monthAmounts = rows.map(({ kind, monthPaidCents }) => ({
+    kind,
+    amountCents: monthPaidCents,
+  }));
+  return {
+    totals: { amountCents: sumField(rows, 'amountCents'), paidCents: sumField(rows, 'paidCents') },
+    outstandingCents: sumField(rows, 'balanceCents'),
+    paidMonthFigures: filter.paidMonth ? calculateCashFigures(monthAmounts) : undefined,
+  };
 }
 
 export async function listBills(
@@ -63,18 +107,9 @@ export async function listBills(
   query: ListBillsQuery,
 ): Promise<BillPageResponse> {
   if (!query.contractId) assertPermission(context.user, 'bill.list');
-  const source = buildBillSource(context, query);
-  const [rows, { outstandingCents, ...totals }] = await Promise.all([
-    queryRows<BillResponse>(
-      `SELECT ${buildBillColumns(context.today)} ${source} AND ${buildCursorCondition(BILL_KEYSET, query.cursor)}
-       ORDER BY ${buildOrderClause(BILL_KEYSET)} LIMIT ${query.limit + 1}`,
-    ),
-    queryRow<BillPageResponse['totals'] & { outstandingCents: number }>(
-      `SELECT coalesce(sum(bills.amount_cents), 0)::bigint AS "amountCents",
-         coalesce(sum(bills.paid_cents), 0)::bigint AS "paidCents",
-         coalesce(sum(bills.balance_cents), 0)::bigint AS "outstandingCents"
-       ${source} AND NOT bills.voided`,
-    ),
+  const [page, totals] = await Promise.all([
+    findBillPage(context, query),
+    calculateTotals(context, query),
   ]);
-  return { ...createPage(rows, BILL_KEYSET, query.limit), totals, outstandingCents };
+  return { ...page, ...totals };
 }

@@ -1,7 +1,31 @@
 import { z } from 'zod';
+import { CASH_FLOWS } from '../../domain/cashFlow.ts';
 import { BILL_KINDS, BILL_STATUSES } from '../../domain/enums.ts';
-import { idField, monthField, optionalNameField, timestampSchema } from '../../http/fields.ts';
+import {
+  centsField,
+  dateField,
+  idField,
+  monthField,
+  optionalNameField,
+  timestampSchema,
+} from '../../http/fields.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/paging.ts';
+import { cashFiguresShape } from '../reports/schemas.ts';
+
+export const paymentSchema = z
+  .object({
+    id: z.string(),
+    billId: z.string(),
+    amountCents: z.int(),
+    paidOn: z.string(),
+    reference: z.string(),
+    recordedBy: z.string(),
+    recordedByName: z.string(),
+    voided: z.boolean(),
+    voidReason: z.string().nullable().meta({ description: 'Always null for a partner' }),
+  })
+  .meta({ id: 'Payment' });
+export type PaymentResponse = z.input<typeof paymentSchema>;
 
 const billShape = {
   id: z.string(),
@@ -17,6 +41,7 @@ const billShape = {
   amountCents: z.int(),
   paidCents: z.int(),
   writtenOffCents: z.int(),
+  writtenOffOn: z.string().nullable(),
   balanceCents: z.int().meta({ description: 'What is still to be paid' }),
   dueDate: z.string(),
   status: z.enum(BILL_STATUSES),
@@ -24,6 +49,15 @@ const billShape = {
     .object({ clientFeeCents: z.int(), payableCents: z.int(), partnerSharePct: z.number() })
     .nullable()
     .meta({ description: 'The terms that a generated partner share was calculated from' }),
+  receivableStatus: z.enum(BILL_STATUSES).nullish().meta({
+    description:
+      "On a partner share, the status of the same cycle's non-voided receivable. Sent to finance and administrators only",
+  }),
+  monthPayments: z
+    .array(paymentSchema)
+    .optional()
+    .meta({ description: 'The non-voided payments dated in `paidMonth`, with that filter' }),
+  monthPaidCents: z.int().optional().meta({ description: 'The sum of `monthPayments`' }),
   updatedAt: timestampSchema,
 };
 
@@ -39,23 +73,12 @@ export const billPageSchema = createPageSchema(billSchema).extend({
   outstandingCents: z
     .int()
     .meta({ description: 'The sum of `balanceCents` over the whole filter' }),
+  paidMonthFigures: z
+    .object(cashFiguresShape)
+    .optional()
+    .meta({ description: 'The sums of `monthPaidCents` over the whole filter, as in the report' }),
 });
 export type BillPageResponse = z.input<typeof billPageSchema>;
-
-export const paymentSchema = z
-  .object({
-    id: z.string(),
-    billId: z.string(),
-    amountCents: z.int(),
-    paidOn: z.string(),
-    reference: z.string(),
-    recordedBy: z.string(),
-    recordedByName: z.string(),
-    voided: z.boolean(),
-    voidReason: z.string().nullable(),
-  })
-  .meta({ id: 'Payment' });
-export type PaymentResponse = z.input<typeof paymentSchema>;
 
 export const billDetailSchema = z
   .object({ ...billShape, payments: z.array(paymentSchema) })
@@ -65,8 +88,13 @@ export type BillDetailResponse = z.input<typeof billDetailSchema>;
 export const billFilterSchema = z
   .object({
     kind: z.enum(BILL_KINDS),
+    cashFlow: z
+      .enum(CASH_FLOWS)
+      .meta({ description: '`income` is receivables; `expense` is payables and partner shares' }),
     status: z.enum(BILL_STATUSES),
     periodMonth: monthField,
+    paidMonth: monthField,
+    dueDate: dateField,
     contractId: idField,
     clientId: idField,
     partnerId: idField,
@@ -78,4 +106,30 @@ export type BillFilter = z.output<typeof billFilterSchema>;
 export const listBillsQuerySchema = billFilterSchema.extend(pageQuerySchema.shape);
 export type ListBillsQuery = z.output<typeof listBillsQuerySchema>;
 
+export const createBillBodySchema = z.object({
+  contractId: idField,
+  kind: z.enum(BILL_KINDS),
+  periodMonth: monthField,
+  amountCents: centsField,
+  dueDate: dateField,
+});
+export type CreateBillBody = z.output<typeof createBillBodySchema>;
+
 export const generationResultSchema = z.object({ createdCount: z.int() });
+
+export const generationPreviewSchema = z
+  .object({
+    billCount: z.int(),
+    kinds: z.array(
+      z.object({ kind: z.enum(BILL_KINDS), billCount: z.int(), amountCents: z.int() }),
+    ),
+  })
+  .meta({ id: 'GenerationPreview' });
+export type GenerationPreview = z.input<typeof generationPreviewSchema>;
+
+const unbilledMonthSchema = z
+  .object({ month: z.string(), cycleCount: z.int() })
+  .meta({ id: 'UnbilledMonth' });
+export type UnbilledMonth = z.input<typeof unbilledMonthSchema>;
+
+export const unbilledMonthsSchema = z.object({ months: z.array(unbilledMonthSchema) });

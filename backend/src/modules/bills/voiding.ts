@@ -8,16 +8,19 @@ import { assertMonthOpen } from '../periods/lock.ts';
 
 function assertVoidable(bill: Bill): void {
   const options = { params: { billId: bill.id, month: bill.periodMonth } };
-  if (bill.voided)
+  if (bill.voided) {
     throw new BusinessRuleError('bill_voided', `Bill ${bill.id} is already voided`, options);
-  if (bill.paidCents > 0)
+  }
+  if (bill.paidCents > 0) {
     throw new BusinessRuleError(
       'bill_has_payments',
       `Bill ${bill.id} has a non-voided payment`,
       options,
     );
-  if (bill.writtenOffCents > 0)
+  }
+  if (bill.writtenOffCents > 0) {
     throw new BusinessRuleError('bill_has_write_off', `Bill ${bill.id} has a write-off`, options);
+  }
 }
 
 /** Voids all of the locked `bills`, or none if one is paid, written off or in a closed month. */

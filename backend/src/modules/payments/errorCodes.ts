@@ -4,4 +4,5 @@ export const PAYMENT_ERROR_CODES = [
   'bill_voided',
   'bill_written_off',
   'bill_settled',
+  'payment_voided',
 ] as const;

@@ -1,9 +1,10 @@
 import { idParamsSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
 import { lockBill } from '../bills/queries.ts';
-import { billDetailSchema } from '../bills/schemas.ts';
-import { recordPaymentBodySchema, settleBillBodySchema } from './schemas.ts';
+import { billDetailSchema, paymentSchema } from '../bills/schemas.ts';
+import { recordPaymentBodySchema, settleBillBodySchema, voidPaymentBodySchema } from './schemas.ts';
 import { payBill, settleBill } from './service.ts';
+import { lockBillOfPayment, voidPayment } from './voiding.ts';
 
 export const paymentRoutes = [
   defineRoute({
@@ -32,5 +33,19 @@ export const paymentRoutes = [
     response: billDetailSchema,
     load: (context, { id }) => lockBill(context, id),
     handle: (context, { record, body }) => settleBill(context, record, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/payments/:id/void',
+    operationId: 'voidPayment',
+    summary: "Void a payment, which stays in its bill's history and leaves the totals",
+    permission: 'record.void',
+    idempotent: true,
+    params: idParamsSchema,
+    body: voidPaymentBodySchema,
+    response: paymentSchema,
+    load: (context, { id }) => lockBillOfPayment(context, id),
+    handle: (context, { record, params, body }) =>
+      voidPayment(context, record, params.id, body.reason),
   }),
 ];

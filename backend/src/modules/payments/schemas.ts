@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_AMOUNT_CENTS } from '../../domain/limits.ts';
-import { dateField, optionalNameField, updatedAtField } from '../../http/fields.ts';
+import { dateField, noteField, optionalNameField, updatedAtField } from '../../http/fields.ts';
 
 const paymentCentsField = z.int().min(1).max(MAX_AMOUNT_CENTS);
 
@@ -12,3 +12,5 @@ export const settleBillBodySchema = transferSchema.extend({ updatedAt: updatedAt
 export const recordPaymentBodySchema = settleBillBodySchema.extend({
   amountCents: paymentCentsField,
 });
+
+export const voidPaymentBodySchema = z.object({ reason: noteField });

@@ -1,6 +1,7 @@
 import { monthParamsSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
-import { reportSchema } from './schemas.ts';
+import { getForecast } from './forecast.ts';
+import { forecastSchema, reportSchema } from './schemas.ts';
 import { getReport } from './service.ts';
 
 export const reportRoutes = [
@@ -13,5 +14,14 @@ export const reportRoutes = [
     query: monthParamsSchema,
     response: reportSchema,
     handle: (_context, { query }) => getReport(query.month),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/reports/forecast',
+    operationId: 'getForecast',
+    summary: 'Get contracted income, expense and profit for the 12 months from next month',
+    permission: 'report.read',
+    response: forecastSchema,
+    handle: ({ today }) => getForecast(today),
   }),
 ];

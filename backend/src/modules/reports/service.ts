@@ -5,26 +5,17 @@ import {
   getLastDayOfMonth,
   listMonths,
 } from '../../domain/calendar.ts';
-import type { BillKind } from '../../domain/enums.ts';
+import { calculateCashFigures, type KindAmount } from '../../domain/cashFlow.ts';
 import type { MonthFigures, ReportResponse } from './schemas.ts';
 
 const REPORT_MONTH_COUNT = 12;
 
-interface MonthAmount {
+interface MonthAmount extends KindAmount {
   month: string;
-  kind: BillKind;
-  amountCents: number;
 }
 
 function calculateMonthFigures(month: string, amounts: MonthAmount[]): MonthFigures {
-  let incomeCents = 0;
-  let expenseCents = 0;
-  for (const amount of amounts) {
-    if (amount.month !== month) continue;
-    if (amount.kind === 'receivable') incomeCents += amount.amountCents;
-    else expenseCents += amount.amountCents;
-  }
-  return { month, incomeCents, expenseCents, profitCents: incomeCents - expenseCents };
+  return { month, ...calculateCashFigures(amounts.filter((amount) => amount.month === month)) };
 }
 
 /** Returns cash-basis figures: a payment counts in the month of its `paidOn` date. */

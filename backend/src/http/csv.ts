@@ -1,0 +1,69 @@
+import { Readable } from 'node:stream';
+import { stringify } from 'csv-stringify/sync';
+import type { Language } from '../domain/enums.ts';
+import { formatDecimal } from '../domain/moneyFormat.ts';
+
+export const CSV_CONTENT_TYPE = 'text/csv';
+
+const BYTE_ORDER_MARK = '\uFEFF';
+/** Chinese editions of Excel also start a formula at the full-width signs. */
+const FORMULA_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
+/** Text that a spreadsheet converts to a number or a date, such as `007`, `1E5` or `2026-001`. */
+const NUMERIC_PATTERN = /^[\d.][\d\s.,:/%e+-]*$/i;
+
+export type CsvHeader = Record<Language, string>;
+
+export interface CsvColumn<Row> {
+  header: CsvHeader;
+  formatCell(row: Row): string;
+}
+
+/** A leading apostrophe makes a spreadsheet keep the cell as text. */
+function escapeText(text: string): string {
+  return FORMULA_PATTERN.test(text) || NUMERIC_PATTERN.test(text) ? `'${text}` : text;
+}
+
+export function defineTextColumn<Row>(
+  header: CsvHeader,
+  getText: (row: Row) => string | null,
+): CsvColumn<Row> {
+  return { header, formatCell: (row) => escapeText(getText(row) ?? '') };
+}
+
+export function defineMoneyColumn<Row>(
+  header: CsvHeader,
+  getCents: (row: Row) => number,
+): CsvColumn<Row> {
+  return { header, formatCell: (row) => formatDecimal(getCents(row)) };
+}
+
+/** `getDate` returns `YYYY-MM-DD` or `YYYY-MM`, which is written unescaped. */
+export function defineDateColumn<Row>(
+  header: CsvHeader,
+  getDate: (row: Row) => string,
+): CsvColumn<Row> {
+  return { header, formatCell: getDate };
+}
+
+function formatRecords(records: string[][]): string {
+  // With a CRLF delimiter, csv-stringify needs quoted_match to quote a lone CR or LF.
+  return stringify(records, { record_delimiter: 'windows', quoted_match: /[\r\n]/ });
+}
+
+/**
+ * Returns an RFC 4180 file in UTF-8 with a byte-order mark. It reads the next of `batches` only
+ * when the consumer has taken the previous one.
+ */
+export function createCsvStream<Row>(
+  columns: CsvColumn<Row>[],
+  batches: AsyncIterable<Row[]> | Iterable<Row[]>,
+  language: Language,
+): Readable {
+  async function* generateChunks(): AsyncGenerator<string> {
+    yield BYTE_ORDER_MARK + formatRecords([columns.map(({ header }) => header[language])]);
+    for await (const rows of batches) {
+      yield formatRecords(rows.map((row) => columns.map((column) => column.formatCell(row))));
+    }
+  }
+  return Readable.from(generateChunks(), { objectMode: false });
+}
