@@ -13,7 +13,7 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
   app.use(createRequestLogger(dependencies.logger), helmet(), ...middleware);
   for (const route of routes) {
     app[route.method](route.path, (request, response) =>
-      route.execute(dependencies, request, response),
+      route.execute({ ...dependencies, logger: request.log }, request, response),
     );
   }
   app.use(rejectUnknownRoute, handleError);

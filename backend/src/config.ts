@@ -12,10 +12,24 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+function isCurrency(currency: string): boolean {
+  return Intl.supportedValuesOf('currency').includes(currency);
+}
+
+function isPercentEncoded(url: string): boolean {
+  return !/#|%(?![0-9a-f]{2})/i.test(url);
+}
+
+function createUrlSchema(protocol: RegExp, error: string): z.ZodType<string, string> {
+  return z
+    .url({ protocol, error })
+    .refine(isPercentEncoded, 'expected # and % in the password to be encoded as %23 and %25');
+}
+
 const environmentSchema = z
   .object({
-    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// URL' }),
-    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+    DATABASE_URL: createUrlSchema(/^postgres(ql)?$/, 'expected a postgres:// URL'),
+    SMTP_URL: createUrlSchema(/^smtps?$/, 'expected an smtp:// or smtps:// URL'),
     MAIL_FROM: z.string('expected an e-mail address').includes('@'),
     UPLOAD_DIR: z.string().min(1).default('uploads'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -25,10 +39,7 @@ const environmentSchema = z
       .string()
       .refine(isTimeZone, 'expected an IANA time zone')
       .default('Asia/Shanghai'),
-    CURRENCY: z
-      .string()
-      .regex(/^[A-Z]{3}$/, 'expected an ISO 4217 code')
-      .default('CNY'),
+    CURRENCY: z.string().refine(isCurrency, 'expected an ISO 4217 code').default('CNY'),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
@@ -54,8 +65,10 @@ export function loadEnvironment(): NodeJS.ProcessEnv {
   return process.env;
 }
 
+/** Validates the settings in `environment`. An empty value counts as unset. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = environmentSchema.safeParse(environment);
+  const settings = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = environmentSchema.safeParse(Object.fromEntries(settings));
   if (result.success) return result.data;
   const causes = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
   throw new OperatorError(`Invalid settings. ${causes.join('; ')}.`);

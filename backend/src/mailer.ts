@@ -1,7 +1,8 @@
 import nodemailer from 'nodemailer';
 import type { Config } from './config.ts';
 
-const SMTP_TIMEOUT_MS = 4_000;
+/** For one whole delivery, and below the app's 10-second request timeout. */
+const SMTP_TIMEOUT_MS = 7_000;
 
 export interface MailMessage {
   to: string;
@@ -11,6 +12,20 @@ export interface MailMessage {
 
 export interface Mailer {
   sendMail(message: MailMessage): Promise<void>;
+}
+
+/** Nodemailer's timeouts apply to each step of a delivery, so they do not bound its total time. */
+async function waitForDelivery(delivery: Promise<unknown>): Promise<void> {
+  let timer: NodeJS.Timeout | undefined;
+  const timeout = new Promise((_resolve, reject) => {
+    const error = new Error(`SMTP delivery exceeded ${SMTP_TIMEOUT_MS} ms`);
+    timer = setTimeout(reject, SMTP_TIMEOUT_MS, error);
+  });
+  try {
+    await Promise.race([delivery, timeout]);
+  } finally {
+    clearTimeout(timer);
+  }
 }
 
 export function createSmtpMailer(config: Pick<Config, 'smtpUrl' | 'mailFrom'>): Mailer {
@@ -23,7 +38,7 @@ export function createSmtpMailer(config: Pick<Config, 'smtpUrl' | 'mailFrom'>): 
   });
   return {
     async sendMail(message): Promise<void> {
-      await transport.sendMail({ ...message, from: config.mailFrom });
+      await waitForDelivery(transport.sendMail({ ...message, from: config.mailFrom }));
     },
   };
 }

@@ -1,6 +1,6 @@
-import { pino } from 'pino';
 import { loadEnvironment, parseConfig } from './config.ts';
 import { systemClock, type Dependencies } from './context.ts';
+import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './mailer.ts';
 
 export function createProductionDependencies(): Dependencies {
@@ -9,6 +9,6 @@ export function createProductionDependencies(): Dependencies {
     config,
     clock: systemClock,
     mailer: createSmtpMailer(config),
-    logger: pino({ level: config.logLevel }),
+    logger: createLogger(config.logLevel),
   };
 }

@@ -1,10 +1,9 @@
+import { getErrorCode } from '../db/errors.ts';
 import { ProblemError } from '../http/problems.ts';
 import { OperatorError } from '../operatorError.ts';
 
 function isArgumentError(error: unknown): error is Error {
-  return (
-    error instanceof Error && 'code' in error && String(error.code).startsWith('ERR_PARSE_ARGS')
-  );
+  return getErrorCode(error)?.startsWith('ERR_PARSE_ARGS') ?? false;
 }
 
 /** Runs a process's main function. A failure that the operator can fix prints as one line. */

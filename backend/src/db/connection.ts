@@ -2,16 +2,38 @@ import pg from 'pg';
 import { ConnectionError, Sequelize } from 'sequelize';
 import { OperatorError } from '../operatorError.ts';
 import { initModels } from './models/index.ts';
+import { addResponseTimeout } from './responseTimeout.ts';
 import { transactionNamespace } from './transactionNamespace.ts';
 
-// Each timeout is below the app's 10-second request timeout.
-const CONNECT_TIMEOUT_MS = 3_000;
+// The first timeout that expires fails the request, and each is below the app's 10-second timeout.
+const CONNECT_TIMEOUT_MS = 5_000;
 const POOL_ACQUIRE_TIMEOUT_MS = 8_000;
-const QUERY_TIMEOUTS_MS = { statement_timeout: 9_000, lock_timeout: 8_000 };
+const LOCK_TIMEOUT_MS = 7_000;
+const STATEMENT_TIMEOUT_MS = 8_000;
+const RESPONSE_TIMEOUT_MS = 8_500;
+/** Releases the locks of a server process that froze or lost its network in a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+const SESSION_TIMEOUTS = {
+  lock_timeout: LOCK_TIMEOUT_MS,
+  statement_timeout: STATEMENT_TIMEOUT_MS,
+  idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+};
 
 Sequelize.useCLS(transactionNamespace);
 // BIGINT columns hold cents and counts, which stay far below Number.MAX_SAFE_INTEGER.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/**
+ * Sequelize adds its `error` listener a moment after the handshake. A connection that PostgreSQL
+ * terminates in between would crash the process; with this client it only fails its first query.
+ */
+class ErrorHandlingClient extends pg.Client {
+  constructor(config: pg.ClientConfig) {
+    super(config);
+    this.on('error', () => undefined);
+  }
+}
 
 let sequelize: Sequelize | undefined;
 
@@ -26,15 +48,18 @@ export async function connectDatabase(
   { hasQueryTimeouts = true }: ConnectionOptions = {},
 ): Promise<void> {
   sequelize = new Sequelize(databaseUrl, {
+    dialectModule: { ...pg, Client: ErrorHandlingClient },
     logging: false,
     define: { underscored: true, timestamps: false },
     pool: { max: 10, acquire: POOL_ACQUIRE_TIMEOUT_MS },
     dialectOptions: {
       application_name: 'pactbook',
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      ...(hasQueryTimeouts ? QUERY_TIMEOUTS_MS : {}),
+      keepAlive: true,
+      ...(hasQueryTimeouts ? SESSION_TIMEOUTS : {}),
     },
   });
+  if (hasQueryTimeouts) addResponseTimeout(sequelize, RESPONSE_TIMEOUT_MS);
   initModels(sequelize);
   try {
     await sequelize.authenticate();

@@ -1,19 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import type { NextFunction, Request, Response } from 'express';
-import { ConnectionError, DatabaseError } from 'sequelize';
-import { getSqlState } from '../db/transaction.ts';
+import { getErrorCode, isDatabaseUnavailable } from '../db/errors.ts';
 import { ProblemError, RateLimitError } from './problems.ts';
-
-/** Connection, deadlock, resource, lock timeout and shutdown states, and Node's socket errors. */
-const TRANSIENT_SQL_STATE = /^(08|40|53|55P03|57|E[A-Z]+$)/;
-
-function isDatabaseUnavailable(error: unknown): boolean {
-  if (error instanceof ConnectionError) return true;
-  if (!(error instanceof DatabaseError)) return false;
-  const sqlState = getSqlState(error);
-  // pg reports a dropped connection without a code.
-  return sqlState === undefined || TRANSIENT_SQL_STATE.test(sqlState);
-}
 
 /** Express and its body parser mark the errors that the request caused with a 4xx `status`. */
 function isRequestError(error: unknown): error is Error & { status: number; limit?: number } {
@@ -44,14 +32,19 @@ export function handleError(
   error: unknown,
   request: Request,
   response: Response,
-  next: NextFunction,
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express requires four parameters.
+  _next: NextFunction,
 ): void {
-  if (response.headersSent) {
-    next(error);
-    return;
-  }
+  // The client canceled a download.
+  if (getErrorCode(error) === 'ERR_STREAM_PREMATURE_CLOSE' && response.destroyed) return;
+
   const problem = convertToProblem(error);
   if (problem.status >= 500) request.log.error({ err: error }, 'Request failed');
+  if (response.headersSent) {
+    // Only a broken connection tells the client that a streamed body is incomplete.
+    response.destroy();
+    return;
+  }
   if (problem instanceof RateLimitError) {
     response.set('Retry-After', String(problem.retryAfterSeconds));
   }

@@ -2,19 +2,25 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** Starts an SMTP server on loopback that keeps the messages it receives. */
-export async function startSmtpServer(port = 0) {
+/**
+ * Starts an SMTP server on loopback that keeps the messages it receives. It refuses a message for
+ * which `findRefusal` returns an error.
+ */
+export async function startSmtpServer({ findRefusal } = {}) {
   const messages = [];
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    async onData(stream, _session, acceptMessage) {
+    async onData(stream, _session, reply) {
       const { to, subject, text } = await simpleParser(stream);
-      messages.push({ to: to.text, subject, text });
-      acceptMessage();
+      const message = { to: to.text, subject, text };
+      messages.push(message);
+      reply(findRefusal?.(message));
     },
   });
-  const listener = server.listen(port, '127.0.0.1');
+  // A client that is killed during a delivery resets its connection, which is no test failure.
+  server.on('error', () => undefined);
+  const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   return {
     url: `smtp://127.0.0.1:${listener.address().port}`,

@@ -1,5 +1,6 @@
 import { getBearerToken } from '../../http/authentication.ts';
 import { definePublicRoute, defineRoute } from '../../http/route.ts';
+import { getClientNetwork } from './clientNetwork.ts';
 import { consumeRateLimit } from './rateLimits.ts';
 import { requestCodeBodySchema, sessionSchema, verifyCodeBodySchema } from './schemas.ts';
 import { sendSignInCode, verifySignInCode } from './service.ts';
@@ -13,7 +14,7 @@ export const authRoutes = [
     summary: 'Mail a one-time sign-in code',
     body: requestCodeBodySchema,
     handle: async (context, { body, request }) => {
-      await consumeRateLimit('ipRequests', String(request.ip));
+      await consumeRateLimit('ipRequests', getClientNetwork(request.ip));
       await sendSignInCode(context, body.email);
     },
   }),
@@ -25,7 +26,7 @@ export const authRoutes = [
     body: verifyCodeBodySchema,
     response: sessionSchema,
     handle: async (context, { body, request }) => {
-      await consumeRateLimit('ipRequests', String(request.ip));
+      await consumeRateLimit('ipRequests', getClientNetwork(request.ip));
       return verifySignInCode(context, body);
     },
   }),
