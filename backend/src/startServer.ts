@@ -8,6 +8,7 @@ import type { Dependencies } from './context.ts';
 import { closeDatabase, connectDatabase } from './db/connection.ts';
 import { getErrorCode } from './db/errors.ts';
 import { assertNoPendingMigrations } from './db/migrator.ts';
+import { startJobRunner } from './jobs/runner.ts';
 import { OperatorError } from './operatorError.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -74,11 +75,12 @@ export async function startServer(app: Express, dependencies: Dependencies): Pro
   await assertNoPendingMigrations();
   const server = await openHttpServer(app, config);
   const stopSignal = waitForStopSignal();
+  const jobRunner = await startJobRunner(dependencies);
   logger.info({ address: server.address() }, 'Server is listening');
 
   logger.info({ signal: await stopSignal }, 'Server is stopping');
   scheduleForcedExit(logger);
-  await closeHttpServer(server);
+  await Promise.all([closeHttpServer(server), jobRunner.stop()]);
   await closeDatabase();
   logger.info('Server has stopped');
 }

@@ -10,7 +10,6 @@ const CONNECT_TIMEOUT_MS = 5_000;
 const POOL_ACQUIRE_TIMEOUT_MS = 8_000;
 const LOCK_TIMEOUT_MS = 7_000;
 const STATEMENT_TIMEOUT_MS = 8_000;
-const RESPONSE_TIMEOUT_MS = 8_500;
 /** Releases the locks of a server process that froze or lost its network in a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
@@ -59,7 +58,7 @@ export async function connectDatabase(
       ...(hasQueryTimeouts ? SESSION_TIMEOUTS : {}),
     },
   });
-  if (hasQueryTimeouts) addResponseTimeout(sequelize, RESPONSE_TIMEOUT_MS);
+  if (hasQueryTimeouts) addResponseTimeout(sequelize);
   initModels(sequelize);
   try {
     await sequelize.authenticate();

@@ -29,3 +29,13 @@ export function waitForBlockedSession(tableName) {
 export async function terminateSession(pid) {
   await queryRows('SELECT pg_terminate_backend($pid)', { pid });
 }
+
+/** Terminates every session named `applicationName` and returns their count. */
+export async function terminateSessions(applicationName) {
+  const rows = await queryRows(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = $applicationName`,
+    { applicationName },
+  );
+  return rows.length;
+}
