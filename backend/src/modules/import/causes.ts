@@ -5,6 +5,7 @@ import type { ErrorCode } from '../errorCodes.ts';
 /** Returns the cause of a field or rule error, to complete a sentence that starts with the value. */
 export function describeErrorCode(code: ErrorCode, params: ErrorParams = {}): string {
   const causes: Partial<Record<ErrorCode, string>> = {
+    required: 'has no value',
     invalid_character: 'contains a character that cannot be stored',
     too_long: `is longer than ${params.limit} characters`,
     too_large: `is more than ${params.limit}`,

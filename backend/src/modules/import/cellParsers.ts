@@ -1,8 +1,12 @@
 // Each parser turns spreadsheet notation into the text that a parser of domain/ accepts.
+import { isValid } from 'date-fns/isValid';
+import { parse as parseFormattedDate } from 'date-fns/parse';
+import { toDateString } from '../../domain/calendar.ts';
 import { parseDate } from '../../domain/dateInput.ts';
 import type { Cycle } from '../../domain/enums.ts';
 import { parseAmountCents, parseSharePct } from '../../domain/numberInput.ts';
 import type { ParseResult } from '../../domain/parseResult.ts';
+import { STAGE_NAMES } from '../../domain/stageNames.ts';
 import { FIRST_STAGE, LAST_STAGE, STAGES } from '../../domain/stages.ts';
 import {
   normalizeWidth,
@@ -20,9 +24,17 @@ export type CellResult<Value> = { ok: true; value: Value } | { ok: false; cause:
 
 const SEPARATED_DATE = /^(\d{4}) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,2}) ?[日号]?$/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
+const MONTH_NAME_FORMATS = ['d MMMM yyyy', 'MMMM d yyyy'];
 const TIME_SUFFIX = /[ T]\d{1,2}:\d{2}(:\d{2}(\.\d+)?)?$/;
 /** Excel replaces every digit after the 15th with 0. */
 const MIN_TRUNCATED_INTEGER = 1e15;
+
+const STAGES_BY_KEY = new Map(
+  STAGES.flatMap((stage) => {
+    const { en, zh } = STAGE_NAMES[stage];
+    return [String(stage), en, zh].map((name) => [getNameKey(name), stage] as const);
+  }),
+);
 
 function rejectCell(cause: string): CellResult<never> {
   return { ok: false, cause };
@@ -65,20 +77,33 @@ export const parseCycleCell = createChoiceParser<Cycle>({ monthly: '月付', qua
 export const parseStatusCell = createChoiceParser({ draft: '草稿', active: '生效' });
 
 export function parseStageCell(cell: Cell): CellResult<number> {
-  const value = STAGES.find((stage) => stage === Number(cell.text));
+  const value = STAGES_BY_KEY.get(getNameKey(cell.text));
   return value
     ? { ok: true, value }
-    : rejectCell(`is not a stage number from ${FIRST_STAGE} to ${LAST_STAGE}`);
+    : rejectCell(`is not a stage's name or its number from ${FIRST_STAGE} to ${LAST_STAGE}`);
+}
+
+/** Returns `text` as `YYYY-MM-DD`, or undefined unless its notation tells the month from the day. */
+function normalizeDateText(text: string): string | undefined {
+  const match = SEPARATED_DATE.exec(text) ?? COMPACT_DATE.exec(text);
+  if (match) {
+    const [, year = '', month = '', day = ''] = match;
+    return `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  }
+  const words = text.replace(/[-, ]+/g, ' ');
+  const date = MONTH_NAME_FORMATS.map((format) => parseFormattedDate(words, format, 0)).find(
+    isValid,
+  );
+  return date && /\d{4}$/.test(words) ? toDateString(date) : undefined;
 }
 
 export function parseDateCell(cell: Cell): CellResult<string> {
-  const text = normalizeWidth(cell.text).replace(TIME_SUFFIX, '');
-  const match = SEPARATED_DATE.exec(text) ?? COMPACT_DATE.exec(text);
-  if (!match) {
-    return rejectCell('is ambiguous or not a date. Type the year first, as in 2026-01-05');
-  }
-  const [, year = '', month = '', day = ''] = match;
-  return convertResult(parseDate(`${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`));
+  const serialResult = parseDate(cell.serialDate ?? '');
+  if (serialResult.ok) return serialResult;
+  const date = normalizeDateText(normalizeWidth(cell.text).replace(TIME_SUFFIX, ''));
+  return date
+    ? convertResult(parseDate(date))
+    : rejectCell('is ambiguous or not a date. Type the year first, as in 2026-01-05');
 }
 
 export function parseAmountCell(cell: Cell): CellResult<number> {

@@ -19,6 +19,8 @@ export interface Cell {
   text: string;
   /** An integer as a zero-padding format such as `"HT-"0000` shows it. */
   paddedText?: string;
+  /** A number read as a date. A file has no format code for Chinese built-in date formats. */
+  serialDate?: string;
   /** True in the second and later rows of a merged range. */
   isMergedFromAbove?: boolean;
   isMergedAcrossColumns?: boolean;
@@ -44,16 +46,14 @@ function formatSerialDate(serialNumber: number, dateSystem: DateSystem): string 
 
 function convertNumber(source: CellObject, dateSystem: DateSystem): Cell {
   const value = Number(source.v);
-  // SheetJS has no format code for the locale-dependent built-in formats, which are all dates.
-  const formatTokens = String(source.z ?? 'yyyy-mm-dd').replace(FORMAT_LITERALS, '');
-  if (/[ymd]/i.test(formatTokens)) {
-    return { kind: 'date', text: formatSerialDate(value, dateSystem) };
-  }
+  const serialDate = formatSerialDate(value, dateSystem);
+  const formatTokens = String(source.z ?? '').replace(FORMAT_LITERALS, '');
+  if (/[ymd]/i.test(formatTokens)) return { kind: 'date', text: serialDate };
   if (formatTokens.includes('%')) return { kind: 'percent', text: `${formatNumber(value * 100)}%` };
 
   const isPadded = Number.isInteger(value) && /^[0 -]*00$/.test(formatTokens);
   const paddedText = isPadded ? utils.format_cell(source) : undefined;
-  return { kind: 'number', text: formatNumber(value), paddedText };
+  return { kind: 'number', text: formatNumber(value), paddedText, serialDate };
 }
 
 /** Returns the value or the formula result of `source`, or undefined if it is blank. */
