@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmModal } from '@/components/modals/ConfirmModal';
-import { RecordSummary } from '@/components/modals/RecordSummary';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { useActivateContract } from '@/hooks/useContracts';
 import type { ContractDetail } from '@/services/api/contracts';
-import { joinDetails } from '@/utils/format';
+import { ContractSummary } from './ContractSummary';
 
 interface ActivateContractModalProps {
   contract: ContractDetail;
@@ -28,10 +27,7 @@ export function ActivateContractModal({
       successMessage={t('contracts.activated')}
       onClose={onClose}
     >
-      <RecordSummary
-        title={contract.number}
-        subtitle={joinDetails(contract.clientName, contract.storeName)}
-      />
+      <ContractSummary contract={contract} />
       <AppText variant="secondary">{t('contracts.activateEffect')}</AppText>
       {!contract.partnerId && partnerShareCents > 0 && (
         <Notice tone="amber" message={t('contracts.companyKeepsShare', { partnerShareCents })} />

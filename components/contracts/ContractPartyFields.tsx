@@ -11,18 +11,21 @@ import type { Partner } from '@/services/api/partners';
 import type { Store } from '@/services/api/stores';
 import { toPickedRecord } from '@/utils/formFields';
 import { ContractPicker } from './ContractPicker';
-import type { ContractFormValues, ContractTerms } from './contractSchema';
+import type { ContractFormValues, ContractTerms, LockedFields } from './contractSchema';
 
 interface ContractPartyFieldsProps {
   form: SubmitForm<ContractFormValues, ContractTerms>;
+  lockedFields: LockedFields;
 }
 
 /** The client, store, parent and partner pickers. Each choice fills in or clears those after it. */
 export function ContractPartyFields({
   form: { control, setValue },
+  lockedFields,
 }: ContractPartyFieldsProps): ReactNode {
   const { t } = useTranslation();
   const clientId = useWatch({ control, name: 'clientId' })?.id;
+  const isPartnerLocked = lockedFields.includes('partnerId');
 
   function clearClientRecords(): void {
     setValue('storeId', null);
@@ -50,13 +53,14 @@ export function ContractPartyFields({
         label={t('clients.client')}
         renderPicker={(props) => <ClientPicker {...props} />}
         onPick={clearClientRecords}
+        disabled={lockedFields.includes('clientId')}
         isRequired
       />
       <RecordField
         control={control}
         name="storeId"
         label={t('stores.store')}
-        disabled={!clientId}
+        disabled={!clientId || lockedFields.includes('storeId')}
         onPick={applyStorePartner}
         renderPicker={(props) => <StorePicker {...props} clientId={clientId} />}
       />
@@ -74,6 +78,8 @@ export function ContractPartyFields({
           control={control}
           name="partnerId"
           label={t('common.roles.partner')}
+          disabled={isPartnerLocked}
+          hint={isPartnerLocked ? t('contracts.partnerLockedHint') : undefined}
           onPick={applyDefaultShare}
           renderPicker={(props) => <PartnerPicker {...props} />}
         />

@@ -6,11 +6,13 @@ import { DateField } from '@/components/form/DateField';
 import type { FieldProps } from '@/components/form/FieldFrame';
 import { TextField } from '@/components/form/TextField';
 import { Columns } from '@/components/ui/Columns';
-import type { ContractFormValues } from './contractSchema';
+import type { ContractFormValues, LockedFields } from './contractSchema';
 
-export function ContractTermFields({
-  control,
-}: Pick<FieldProps<ContractFormValues>, 'control'>): ReactNode {
+interface ContractTermFieldsProps extends Pick<FieldProps<ContractFormValues>, 'control'> {
+  lockedFields: LockedFields;
+}
+
+export function ContractTermFields({ control, lockedFields }: ContractTermFieldsProps): ReactNode {
   const { t } = useTranslation();
   const cycleOptions = CYCLES.map((cycle) => ({
     value: cycle,
@@ -26,7 +28,13 @@ export function ContractTermFields({
         isRequired
       />
       <Columns minColumnWidth={170}>
-        <DateField control={control} name="startDate" label={t('contracts.startDate')} isRequired />
+        <DateField
+          control={control}
+          name="startDate"
+          label={t('contracts.startDate')}
+          disabled={lockedFields.includes('startDate')}
+          isRequired
+        />
         <DateField control={control} name="endDate" label={t('contracts.endDate')} isRequired />
       </Columns>
       <ChoiceField
@@ -34,6 +42,7 @@ export function ContractTermFields({
         name="cycle"
         label={t('contracts.cycle')}
         options={cycleOptions}
+        disabled={lockedFields.includes('cycle')}
         isRequired
       />
       <TextField

@@ -5,9 +5,24 @@ import { StatusBadge } from '@/components/shared/StatusBadge';
 import { Card } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { MoneyText } from '@/components/ui/MoneyText';
-import type { Contract } from '@/services/api/contracts';
+import type { ContractDetail } from '@/services/api/contracts';
 
-export function ContractTermsCard({ contract }: { contract: Contract }): ReactNode {
+interface ContractLinkRowProps {
+  label: string;
+  id: string | null;
+  number: string | null;
+}
+
+function ContractLinkRow({ label, id, number }: ContractLinkRowProps): ReactNode {
+  if (!id) return null;
+  return (
+    <InfoRow label={label} onPress={() => router.push(`/contracts/${id}`)}>
+      {number}
+    </InfoRow>
+  );
+}
+
+export function ContractTermsCard({ contract }: { contract: ContractDetail }): ReactNode {
   const { t } = useTranslation();
   const { startDate, endDate } = contract;
   return (
@@ -26,14 +41,21 @@ export function ContractTermsCard({ contract }: { contract: Contract }): ReactNo
           {contract.storeName}
         </InfoRow>
       )}
-      {contract.parentId && (
-        <InfoRow
-          label={t('contracts.parent')}
-          onPress={() => router.push(`/contracts/${contract.parentId}`)}
-        >
-          {contract.parentNumber}
-        </InfoRow>
-      )}
+      <ContractLinkRow
+        label={t('contracts.parent')}
+        id={contract.parentId}
+        number={contract.parentNumber}
+      />
+      <ContractLinkRow
+        label={t('contracts.renewedFrom')}
+        id={contract.renewedFromId}
+        number={contract.renewedFromNumber}
+      />
+      <ContractLinkRow
+        label={t('contracts.renewedAs')}
+        id={contract.renewalId}
+        number={contract.renewalNumber}
+      />
       <InfoRow label={t('common.roles.partner')}>
         {contract.partnerName ?? t('common.none')}
       </InfoRow>

@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedCard } from '@/components/shared/PagedCard';
-import { StatusBadge } from '@/components/shared/StatusBadge';
 import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
 import { useHasPermission } from '@/context/CurrentUserContext';
 import { useContractList } from '@/hooks/useContracts';
+import { ContractRow } from './ContractRow';
 
 interface RelatedContractsCardProps {
   filter: { clientId: string } | { storeId: string };
@@ -34,14 +33,7 @@ export function RelatedContractsCard({ filter, formParams }: RelatedContractsCar
           />
         )
       }
-      renderItem={({ id, number, cycle, clientFeeCents, status }) => (
-        <ListRow
-          title={number}
-          subtitle={t(`contracts.feePerCycle.${cycle}`, { clientFeeCents })}
-          accessory={<StatusBadge status={status} />}
-          onPress={() => router.push(`/contracts/${id}`)}
-        />
-      )}
+      renderItem={(contract) => <ContractRow contract={contract} />}
     />
   );
 }
