@@ -12,4 +12,5 @@ export const MAX_PHOTO_MEGAPIXELS = 50;
 export const MAX_GENERATION_MONTHS_AHEAD = 12;
 export const MAX_BATCH_BILL_COUNT = 5_000;
 export const MAX_PAGE_SIZE = 200;
+export const MAX_STATEMENT_PAGE_SIZE = 5_000;
 export const SIGN_IN_CODE_LENGTH = 6;

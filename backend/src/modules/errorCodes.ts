@@ -1,5 +1,6 @@
 import { FIELD_ERROR_CODES } from '../domain/parseResult.ts';
 import { AUTH_ERROR_CODES } from './auth/errorCodes.ts';
+import { BATCH_PAYMENT_ERROR_CODES } from './batchPayments/errorCodes.ts';
 import { BILL_ERROR_CODES } from './bills/errorCodes.ts';
 import { CLIENT_ERROR_CODES } from './clients/errorCodes.ts';
 import { CONTRACT_ERROR_CODES } from './contracts/errorCodes.ts';
@@ -31,6 +32,7 @@ export const ERROR_CODES = [
   ...CONTRACT_ERROR_CODES,
   ...BILL_ERROR_CODES,
   ...PAYMENT_ERROR_CODES,
+  ...BATCH_PAYMENT_ERROR_CODES,
   ...PERIOD_ERROR_CODES,
   ...STATEMENT_ERROR_CODES,
 ] as const;

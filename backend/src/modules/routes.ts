@@ -1,6 +1,7 @@
 import type { Route } from '../http/routeTypes.ts';
 import { authRoutes } from './auth/routes.ts';
 import { balanceRoutes } from './balances/routes.ts';
+import { batchPaymentRoutes } from './batchPayments/routes.ts';
 import { billRoutes } from './bills/routes.ts';
 import { clientRoutes } from './clients/routes.ts';
 import { contractRoutes } from './contracts/routes.ts';
@@ -28,6 +29,7 @@ export const routes: Route[] = [
   ...contractRoutes,
   ...billRoutes,
   ...paymentRoutes,
+  ...batchPaymentRoutes,
   ...balanceRoutes,
   ...statementRoutes,
   ...periodRoutes,

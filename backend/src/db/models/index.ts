@@ -11,6 +11,7 @@ import { initPayment } from './Payment.ts';
 import { initSession } from './Session.ts';
 import { initSignInCode } from './SignInCode.ts';
 import { initStageEvent } from './StageEvent.ts';
+import { initStatementReview } from './StatementReview.ts';
 import { initStore } from './Store.ts';
 import { initUser } from './User.ts';
 
@@ -28,6 +29,7 @@ export function initModels(sequelize: Sequelize): void {
   initContract(sequelize);
   initBill(sequelize);
   initPayment(sequelize);
+  initStatementReview(sequelize);
   initNotification(sequelize);
   initDeviceToken(sequelize);
 }

@@ -1,8 +1,25 @@
 import type { ServiceContext } from '../../context.ts';
 import { Contract } from '../../db/models/Contract.ts';
+import type { Language } from '../../domain/enums.ts';
 import { formatCurrency } from '../../domain/moneyFormat.ts';
 import type { BillResponse } from '../bills/schemas.ts';
 import { notifyUsers } from '../notifications/writer.ts';
+
+export function composePaymentTitles(
+  context: ServiceContext,
+  bill: Pick<BillResponse, 'kind' | 'partnerName'>,
+  amountCents: number,
+): Record<Language, string> {
+  const amount = formatCurrency(amountCents, context.config.currency);
+  return {
+    receivable: { en: `Received ${amount}`, zh: `收到回款 ${amount}` },
+    payable: { en: `Paid ${amount} to the operating company`, zh: `已向运营方付款 ${amount}` },
+    partner_share: {
+      en: `Paid ${amount} to ${bill.partnerName}`,
+      zh: `已向${bill.partnerName}支付分成 ${amount}`,
+    },
+  }[bill.kind];
+}
 
 export async function notifyPaymentRecorded(
   context: ServiceContext,
@@ -13,15 +30,7 @@ export async function notifyPaymentRecorded(
     attributes: ['createdBy'],
     rejectOnEmpty: true,
   });
-  const amount = formatCurrency(amountCents, context.config.currency);
-  const titles = {
-    receivable: { en: `Received ${amount}`, zh: `收到回款 ${amount}` },
-    payable: { en: `Paid ${amount} to the operating company`, zh: `已向运营方付款 ${amount}` },
-    partner_share: {
-      en: `Paid ${amount} to ${bill.partnerName}`,
-      zh: `已向${bill.partnerName}支付分成 ${amount}`,
-    },
-  }[bill.kind];
+  const titles = composePaymentTitles(context, bill, amountCents);
   const body = `${bill.clientName} · ${bill.contractNumber} · ${bill.periodMonth}`;
 
   await notifyUsers(

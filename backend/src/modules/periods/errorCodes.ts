@@ -1,1 +1,1 @@
-export const PERIOD_ERROR_CODES = ['month_closed'] as const;
+export const PERIOD_ERROR_CODES = ['month_closed', 'month_not_closed', 'month_not_past'] as const;

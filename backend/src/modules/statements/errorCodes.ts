@@ -1,1 +1,1 @@
-export const STATEMENT_ERROR_CODES = ['statement_changed'] as const;
+export const STATEMENT_ERROR_CODES = ['statement_changed', 'month_in_future'] as const;

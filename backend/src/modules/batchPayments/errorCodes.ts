@@ -1,0 +1,1 @@
+export const BATCH_PAYMENT_ERROR_CODES = ['duplicate_allocation', 'mixed_counterparties'] as const;

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import type { Actor } from '../../context.ts';
+import { queryRows } from '../../db/sql.ts';
+import { getFirstDayOfMonth, getLastDayOfMonth } from '../../domain/calendar.ts';
+import { STATEMENT_LINE_TYPES, type LineTotal } from '../../domain/statements.ts';
+import { dateField, idField } from '../../http/fields.ts';
+import {
+  buildCursorCondition,
+  buildOrderClause,
+  createPage,
+  type Keyset,
+  type Page,
+  type PageQuery,
+} from '../../http/paging.ts';
+import { buildCounterpartyCondition } from '../balances/counterparty.ts';
+import { buildStoreScope } from '../stores/scope.ts';
+import type { StatementLine, StatementQuery } from './schemas.ts';
+
+const LINE_KEYSET: Keyset<StatementLine> = {
+  direction: 'ASC',
+  columns: [
+    { sql: 'lines.date', field: 'date', schema: dateField },
+    { sql: 'lines.type', field: 'type', schema: z.enum(STATEMENT_LINE_TYPES) },
+    { sql: 'lines.id', field: 'id', schema: idField },
+  ],
+};
+
+function buildSource(user: Actor, query: StatementQuery, table: 'bills' | 'payments'): string {
+  return `FROM ${table} WHERE ${buildCounterpartyCondition(user, query, table)} AND NOT voided`;
+}
+
+/** Sums the lines up to `query.month`. Without `query.partnerId`, shares are summed per partner. */
+export function selectLineTotals(
+  user: Actor,
+  query: StatementQuery,
+): Promise<(LineTotal & { partnerId: string | null })[]> {
+  const partnerId = query.kind === 'partner_share' ? 'partner_id' : 'NULL::uuid';
+  return queryRows(
+    `SELECT 'bill' AS type, period_month AS month, ${partnerId} AS "partnerId",
+       sum(amount_cents)::bigint AS "amountCents"
+     ${buildSource(user, query, 'bills')} AND period_month <= $month
+     GROUP BY period_month, ${partnerId}
+     UNION ALL
+     SELECT 'payment', to_char(paid_on, 'YYYY-MM'), ${partnerId}, sum(amount_cents)::bigint
+     ${buildSource(user, query, 'payments')} AND paid_on <= $lastDay
+     GROUP BY paid_on, ${partnerId}
+     UNION ALL
+     SELECT 'write_off', to_char(written_off_on, 'YYYY-MM'), ${partnerId}, sum(written_off_cents)::bigint
+     ${buildSource(user, query, 'bills')} AND written_off_on <= $lastDay
+     GROUP BY written_off_on, ${partnerId}`,
+    { month: query.month, lastDay: getLastDayOfMonth(query.month) },
+  );
+}
+
+/** Selects a page of the lines of `query.month` in date order; without `limit`, all of them. */
+export async function selectLines(
+  user: Actor,
+  query: StatementQuery,
+  { limit, cursor }: Partial<PageQuery>,
+): Promise<Page<StatementLine>> {
+  const { month } = query;
+  const rows = await queryRows<StatementLine>(
+    `SELECT lines.*, bills.period_month AS "periodMonth", contracts.number AS "contractNumber",
+       stores.name AS "storeName"
+     FROM (
+       SELECT * FROM (
+         SELECT id, 'bill' AS type, $firstDay::date AS date, amount_cents AS "amountCents",
+           '' AS reference, id AS "billId"
+         ${buildSource(user, query, 'bills')} AND period_month = $month
+         UNION ALL
+         SELECT id, 'payment', paid_on, amount_cents, reference, bill_id
+         ${buildSource(user, query, 'payments')} AND paid_on BETWEEN $firstDay AND $lastDay
+         UNION ALL
+         SELECT id, 'write_off', written_off_on, written_off_cents, '', id
+         ${buildSource(user, query, 'bills')} AND written_off_on BETWEEN $firstDay AND $lastDay
+       ) AS lines
+       WHERE ${buildCursorCondition(LINE_KEYSET, cursor)}
+       ORDER BY ${buildOrderClause(LINE_KEYSET)} LIMIT ${limit ? limit + 1 : 'ALL'}
+     ) AS lines
+     JOIN bills ON bills.id = lines."billId"
+     JOIN contracts ON contracts.id = bills.contract_id
+     LEFT JOIN stores ON stores.id = contracts.store_id AND ${buildStoreScope(user, 'stores')}
+     ORDER BY ${buildOrderClause(LINE_KEYSET)}`,
+    { month, firstDay: getFirstDayOfMonth(month), lastDay: getLastDayOfMonth(month) },
+  );
+  return createPage(rows, LINE_KEYSET, limit ?? rows.length);
+}
