@@ -4,12 +4,16 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { LockBoundary } from '@/components/appLock/LockBoundary';
 import { CrashScreen } from '@/components/shell/CrashScreen';
 import { ToastHost } from '@/components/shell/ToastHost';
 import '@/constants/translations/i18n';
+import { AppLockContext } from '@/context/AppLockContext';
+import { useAppLock } from '@/hooks/useAppLock';
 import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
+import { useCacheCleanup } from '@/hooks/useOfflineCache';
 import { restoreState } from '@/state/restoreState';
-import { useSession } from '@/state/session';
+import { useIsSignedIn } from '@/state/session';
 
 export { CrashScreen as ErrorBoundary };
 
@@ -17,8 +21,15 @@ void SplashScreen.preventAutoHideAsync();
 
 /** The app's one auth guard. */
 function GuardedStack(): ReactNode {
-  const isSignedIn = useSession((session) => session.user !== null);
+  const isSignedIn = useIsSignedIn();
   useConnectivityMonitor();
+  useCacheCleanup();
+
+  // The signed-in layout hides the splash screen itself, after it has restored the cache.
+  useEffect(() => {
+    if (!isSignedIn) SplashScreen.hide();
+  }, [isSignedIn]);
+
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
       <Stack.Protected guard={isSignedIn}>
@@ -31,14 +42,23 @@ function GuardedStack(): ReactNode {
   );
 }
 
+function AppContent(): ReactNode {
+  const lock = useAppLock();
+  return (
+    <AppLockContext value={lock}>
+      <LockBoundary>
+        <GuardedStack />
+        <ToastHost />
+      </LockBoundary>
+    </AppLockContext>
+  );
+}
+
 export default function RootLayout(): ReactNode {
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    void restoreState().then(() => {
-      setIsRestored(true);
-      SplashScreen.hide();
-    });
+    void restoreState().then(() => setIsRestored(true));
   }, []);
 
   if (!isRestored) return null;
@@ -46,8 +66,7 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="light" />
-        <GuardedStack />
-        <ToastHost />
+        <AppContent />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -6,7 +6,23 @@ import { getHealth } from '@/services/api/health';
 import { buildAuthorizedSource } from '@/services/api/httpClient';
 import { markOffline, useIsOnline } from '@/state/connectivity';
 
-const HEALTH_CHECK_INTERVAL_MS = 3_000;
+export const HEALTH_CHECK_INTERVAL_MS = 3_000;
+
+/**
+ * Requests `/health` until the returned function is called. Checks never overlap: the timeout of
+ * an earlier one would mark the app as offline after a later one has succeeded.
+ */
+function pollHealth(): () => void {
+  let isInFlight = false;
+  const timer = setInterval(async () => {
+    if (isInFlight) return;
+    isInFlight = true;
+    // Like every request, the check itself marks the app as online or offline.
+    await Promise.allSettled([getHealth()]);
+    isInFlight = false;
+  }, HEALTH_CHECK_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
 
 /** Goes offline when NetInfo reports no connection, and back online when `/health` answers. */
 export function useConnectivityMonitor(): void {
@@ -26,10 +42,7 @@ export function useConnectivityMonitor(): void {
 
   useEffect(() => {
     onlineManager.setOnline(isOnline);
-    if (isOnline) return;
-    // Like every successful request, a successful check marks the app as online.
-    const timer = setInterval(() => getHealth().catch(markOffline), HEALTH_CHECK_INTERVAL_MS);
-    return () => clearInterval(timer);
+    if (!isOnline) return pollHealth();
   }, [isOnline]);
 
   useEffect(() => {

@@ -1,43 +1,71 @@
 import { randomUUID } from 'expo-crypto';
-import { useLocalSearchParams, usePathname } from 'expo-router';
+import { useIsFocused, useLocalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { useCurrentUser } from '@/context/CurrentUserContext';
-import { getDraft, setDraft, setOpenForm, type Draft } from '@/state/drafts';
+import {
+  getDraft,
+  setDraft,
+  setOpenForm,
+  useHasDraft,
+  type Draft,
+  type FormLocation,
+} from '@/state/drafts';
 import { useSession } from '@/state/session';
 
 interface DraftAccess {
   readDraft: () => Draft | undefined;
-  /** Creates the draft, with its idempotency key, if there is none yet. */
+  /** Creates the draft, with its idempotency key and record version, if there is none yet. */
   updateDraft: (changes: Partial<Draft>) => Draft;
   deleteDraft: () => void;
+}
+
+function useLocation(): FormLocation {
+  const segments: string[] = useSegments();
+  // The pathname already contains the values of dynamic segments such as `[id]`.
+  const queryParams = Object.entries(useLocalSearchParams()).filter(
+    ([name]) => !segments.includes(`[${name}]`),
+  );
+  return { pathname: usePathname(), params: Object.fromEntries(queryParams) };
+}
+
+/** Stores the screen's location for `useReopenForm` while it has both the focus and a draft. */
+function useOpenFormTracking(userId: string, hasDraft: boolean): void {
+  const isFocused = useIsFocused();
+  const locationJson = JSON.stringify(useLocation());
+
+  useEffect(() => {
+    if (!isFocused || !hasDraft) return;
+    setOpenForm(userId, JSON.parse(locationJson) as FormLocation);
+    return () => {
+      // A form that an expired session closes is reopened after sign-in.
+      if (useSession.getState().user?.id === userId) setOpenForm(userId, undefined);
+    };
+  }, [isFocused, hasDraft, userId, locationJson]);
 }
 
 /** Gives access to the signed-in user's stored draft of the form `draftKey`. */
 export function useDraft(draftKey: string, recordUpdatedAt: string | undefined): DraftAccess {
   const userId = useCurrentUser().id;
   const draftId = `${userId}/${draftKey}`;
-  const location = { pathname: usePathname(), params: useLocalSearchParams() };
+  useOpenFormTracking(userId, useHasDraft(draftId));
 
-  useEffect(
-    () => () => {
-      // The user left the form. A form that an expired session closes is reopened after sign-in.
-      if (useSession.getState().user) setOpenForm(userId, undefined);
-    },
-    [userId],
-  );
+  // After a conflict the draft adopts the reloaded version, so that a later change conflicts again.
+  useEffect(() => {
+    const draft = getDraft(draftId);
+    if (draft && !draft.updatedAt) setDraft(draftId, { ...draft, updatedAt: recordUpdatedAt });
+  }, [draftId, recordUpdatedAt]);
+
+  function createDraft(): Draft {
+    return { editedValues: {}, idempotencyKey: randomUUID(), updatedAt: recordUpdatedAt };
+  }
 
   return {
     readDraft: () => getDraft(draftId),
     updateDraft: (changes) => {
-      const current = getDraft(draftId) ?? { editedValues: {}, idempotencyKey: randomUUID() };
-      const draft = { ...current, updatedAt: current.updatedAt ?? recordUpdatedAt, ...changes };
+      const draft = { ...(getDraft(draftId) ?? createDraft()), ...changes };
       setDraft(draftId, draft);
-      setOpenForm(userId, location);
       return draft;
     },
-    deleteDraft: () => {
-      setDraft(draftId, undefined);
-      setOpenForm(userId, undefined);
-    },
+    deleteDraft: () => setDraft(draftId, undefined),
   };
 }

@@ -1,12 +1,16 @@
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useIsOnline } from '@/state/connectivity';
 
 export interface Page {
   items: unknown[];
@@ -20,25 +24,45 @@ function mergePages<Result extends Page>({ pages }: InfiniteData<Result>): Resul
   return { ...(pages[0] as Result), items: pages.flatMap((page) => page.items) };
 }
 
-// Only the focused screen subscribes. After a write, the others refetch when they regain focus.
+/**
+ * Returns whether the screen's queries subscribe, which only the focused screen's do: after a
+ * write, the others refetch when they regain focus. An unfocused screen calls `prefetch` when it
+ * mounts and after a reconnect, so that its data is available offline.
+ */
+function useSubscription(prefetch: () => Promise<unknown>): boolean {
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const prefetchIfUnfocused = useEffectEvent(() => {
+    // A failure is stored in the query's state.
+    if (!isFocused) void Promise.allSettled([prefetch()]);
+  });
+  useEffect(() => {
+    if (isOnline) prefetchIfUnfocused();
+  }, [isOnline]);
+  return isFocused;
+}
 
 export function useRecordQuery<Result>(
   queryKey: QueryKey,
   fetchRecord: () => Promise<Result>,
 ): UseQueryResult<Result> {
-  return useQuery({ queryKey, queryFn: fetchRecord, subscribed: useIsFocused() });
+  const queryClient = useQueryClient();
+  const options = { queryKey, queryFn: fetchRecord };
+  const subscribed = useSubscription(() => queryClient.query(options));
+  return useQuery({ ...options, subscribed });
 }
 
 export function usePagedQuery<Result extends Page>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Result>,
 ): PagedQuery<Result> {
-  return useInfiniteQuery({
+  const queryClient = useQueryClient();
+  const options = infiniteQueryOptions({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: mergePages<Result>,
-    subscribed: useIsFocused(),
   });
+  const subscribed = useSubscription(() => queryClient.infiniteQuery(options));
+  return useInfiniteQuery({ ...options, select: mergePages<Result>, subscribed });
 }

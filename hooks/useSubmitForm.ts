@@ -1,15 +1,21 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod/mini';
 import { getRefusal } from '@/services/api/errors';
+import type { ErrorCode, Problem } from '@/services/api/types';
+import type { Draft } from '@/state/drafts';
 import { translateErrorCode } from '@/utils/errorMessages';
 import { showErrorToast, showSuccessToast } from '@/utils/toast';
 import { useDraft } from './useDraft';
 import { useSubmission, type Submission } from './useSubmission';
 import type { Write } from './useWrite';
+
+/** The record was changed by another user, or by this draft's earlier attempt. */
+const CONFLICT_CODES: ErrorCode[] = ['stale_record', 'idempotency_key_reused'];
 
 interface SubmitFormOptions<Input, Output, Result> {
   /** Names the form and its record in storage, such as `client/<id>`. Never rename a released key. */
@@ -53,6 +59,7 @@ export function useSubmitForm<Input extends FieldValues, Output, Result>({
   onSuccess,
 }: SubmitFormOptions<Input, Output, Result>): SubmitForm<Input, Output> {
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
   const { readDraft, updateDraft, deleteDraft } = useDraft(draftKey, write.updatedAt);
   const [initialDraft, setInitialDraft] = useState(readDraft);
 
@@ -88,36 +95,49 @@ export function useSubmitForm<Input extends FieldValues, Output, Result>({
   const defaultValuesJson = JSON.stringify(defaultValues);
   useEffect(() => followDefaultValues(), [defaultValuesJson]);
 
-  /** Without a refusal the outcome is unknown, and the draft stays unconfirmed. */
-  async function recoverFromRefusal(error: unknown, wasUnconfirmed: boolean): Promise<void> {
-    const refusal = getRefusal(error);
-    // A 401 precedes the idempotency check, so it tells nothing about an earlier attempt.
-    if (!refusal || (refusal.status === 401 && wasUnconfirmed)) return;
-    if (refusal.code === 'stale_record' || refusal.code === 'idempotency_key_reused') {
-      showErrorToast(translateErrorCode(refusal));
-      updateDraft({
-        unconfirmedValues: undefined,
-        updatedAt: undefined,
-        idempotencyKey: randomUUID(),
-      });
-      await queryClient.invalidateQueries();
-    } else {
-      updateDraft({ unconfirmedValues: undefined });
+  /** Ends the unconfirmed state. Values that only the attempt held, such as its date, become edits. */
+  function resolveAttempt(changes?: Partial<Draft>): void {
+    const editedValues = selectEditedValues(form.getValues(), defaultValues);
+    if (Object.keys(editedValues).length === 0) deleteDraft();
+    else updateDraft({ ...changes, editedValues, unconfirmedValues: undefined });
+  }
+
+  async function recoverFromConflict(refusal: Problem, attempt: Draft): Promise<void> {
+    showErrorToast(translateErrorCode(refusal));
+    // A background refetch may have loaded the newer version already.
+    const isReloaded = attempt.updatedAt !== undefined && attempt.updatedAt !== write.updatedAt;
+    resolveAttempt({
+      idempotencyKey: randomUUID(),
+      updatedAt: isReloaded ? write.updatedAt : undefined,
+    });
+    await queryClient.invalidateQueries();
+  }
+
+  async function sendAttempt(values: Output): Promise<Result> {
+    const isRetry = readDraft()?.unconfirmedValues !== undefined;
+    const attempt = updateDraft({ unconfirmedValues: form.getValues() });
+    try {
+      return await write.send(values, attempt);
+    } catch (error) {
+      // Without a refusal the outcome is unknown, and the draft stays unconfirmed. So it does after
+      // a refused retry: a 401 or a field error precedes the server's idempotency check.
+      const refusal = getRefusal(error);
+      if (refusal && CONFLICT_CODES.includes(refusal.code)) {
+        await recoverFromConflict(refusal, attempt);
+      } else if (refusal && !isRetry) {
+        resolveAttempt();
+      }
+      throw error;
     }
-    if (Object.keys(readDraft()?.editedValues ?? {}).length === 0) deleteDraft();
   }
 
   const submission = useSubmission(form, async (values) => {
     setInitialDraft(undefined);
-    const wasUnconfirmed = readDraft()?.unconfirmedValues !== undefined;
-    const attempt = updateDraft({ unconfirmedValues: form.getValues() });
-    const result = await write.send(values, attempt).catch(async (error: unknown) => {
-      await recoverFromRefusal(error, wasUnconfirmed);
-      throw error;
-    });
+    const result = await sendAttempt(values);
     deleteDraft();
     showSuccessToast(typeof successMessage === 'string' ? successMessage : successMessage(result));
-    onSuccess(result);
+    // If the user left while the request was in flight, `onSuccess` would close another screen.
+    if (navigation.isFocused()) onSuccess(result);
   });
 
   function discardDraft(): void {

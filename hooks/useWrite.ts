@@ -1,4 +1,5 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { isAccessRefusal } from '@/services/api/queryClient';
 import type { BodyOf, OperationId, ResultOf } from '@/services/api/types';
 import type { Draft } from '@/state/drafts';
 
@@ -22,7 +23,11 @@ export function useWrite<Values, Result>(
   const queryClient = useQueryClient();
   return {
     send: async (values, { idempotencyKey }) => {
-      const result = await request(values, idempotencyKey);
+      const result = await request(values, idempotencyKey).catch((error: unknown) => {
+        // The refetch removes the record from the cache if the user can no longer read it.
+        if (isAccessRefusal(error)) void queryClient.invalidateQueries();
+        throw error;
+      });
       if (getResultKey) queryClient.setQueryData(getResultKey(result), result);
       void queryClient.invalidateQueries();
       return result;

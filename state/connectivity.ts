@@ -1,3 +1,4 @@
+import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { createPersistOptions } from './persistence';
@@ -7,12 +8,14 @@ interface ConnectivityState {
   lastSyncedAt: string | null;
 }
 
+// `isOnline` is not read back: every start tries the network first.
+const storedSchema = z.object({ lastSyncedAt: z.nullable(z.iso.datetime()) });
+
 export const useConnectivity = create<ConnectivityState>()(
-  persist((): ConnectivityState => ({ isOnline: true, lastSyncedAt: null }), {
-    ...createPersistOptions<ConnectivityState>('connectivity'),
-    // Every start tries the network first.
-    partialize: (state) => ({ ...state, isOnline: true }),
-  }),
+  persist(
+    (): ConnectivityState => ({ isOnline: true, lastSyncedAt: null }),
+    createPersistOptions('connectivity', storedSchema),
+  ),
 );
 
 export function useIsOnline(): boolean {

@@ -1,22 +1,32 @@
-import type { UnknownOutputParams } from 'expo-router';
+import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { createPersistOptions } from './persistence';
 
-export interface Draft {
-  /** The fields that the user changed. */
-  editedValues: Record<string, unknown>;
-  /** Every field of a submission that got no answer, so that a retry repeats it exactly. */
-  unconfirmedValues?: Record<string, unknown>;
-  idempotencyKey: string;
-  /** The version of the record that the user started to edit. */
-  updatedAt?: string;
-}
+const valuesSchema = z.record(z.string(), z.unknown());
 
-export interface FormLocation {
-  pathname: string;
-  params: UnknownOutputParams;
-}
+const draftSchema = z.object({
+  /** The fields that the user changed. */
+  editedValues: valuesSchema,
+  /** Every field of a submission that got no answer, so that a retry repeats it exactly. */
+  unconfirmedValues: z.optional(valuesSchema),
+  idempotencyKey: z.string(),
+  /** The version of the record that the edits are based on; unset while a conflict reloads it. */
+  updatedAt: z.optional(z.string()),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+const locationSchema = z.object({
+  pathname: z.string(),
+  params: z.record(z.string(), z.nullable(z.union([z.string(), z.array(z.string())]))),
+});
+export type FormLocation = z.infer<typeof locationSchema>;
+
+// Neither an invalid draft nor an invalid location affects the other drafts.
+const storedSchema = z.object({
+  drafts: z.record(z.string(), z.catch(z.optional(draftSchema), undefined)),
+  openForms: z.catch(z.record(z.string(), locationSchema), {}),
+});
 
 interface DraftsState {
   /** By `<user ID>/<draft key>`. */
@@ -26,8 +36,15 @@ interface DraftsState {
 }
 
 export const useDrafts = create<DraftsState>()(
-  persist((): DraftsState => ({ drafts: {}, openForms: {} }), createPersistOptions('drafts')),
+  persist(
+    (): DraftsState => ({ drafts: {}, openForms: {} }),
+    createPersistOptions('drafts', storedSchema),
+  ),
 );
+
+export function useHasDraft(draftId: string): boolean {
+  return useDrafts(({ drafts }) => drafts[draftId] !== undefined);
+}
 
 export function getDraft(draftId: string): Draft | undefined {
   return useDrafts.getState().drafts[draftId];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
 import { LANGUAGES } from '@domain/enums';
 import { SignOutButton } from '@/components/account/SignOutButton';
+import { AppLockRow } from '@/components/appLock/AppLockRow';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenContent } from '@/components/shared/ScreenContent';
 import { ListRow } from '@/components/ui/ListRow';
@@ -51,6 +52,9 @@ export default function SettingsScreen(): ReactNode {
               />
             }
           />
+        </RowGroup>
+        <RowGroup title={t('appLock.section')}>
+          <AppLockRow />
         </RowGroup>
         <SignOutButton />
       </ScreenContent>

@@ -1,3 +1,7 @@
 import type { DeviceLock } from '@/services/device/deviceLock';
 
-export const browserDeviceLock: DeviceLock = {};
+/** A confirmation dialog replaces the biometric prompt. */
+export const browserDeviceLock: DeviceLock = {
+  authenticate: async (promptMessage) =>
+    window.confirm(promptMessage) ? 'authenticated' : 'failed',
+};

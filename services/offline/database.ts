@@ -12,8 +12,14 @@ export type OpenDatabase = (fileName: string) => Promise<Database>;
 export async function migrateDatabase(database: Database, migrations: string[]): Promise<void> {
   const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version');
   for (let index = row?.user_version ?? 0; index < migrations.length; index += 1) {
-    await database.execAsync(
-      `BEGIN; ${migrations[index]}; PRAGMA user_version = ${index + 1}; COMMIT;`,
-    );
+    try {
+      await database.execAsync(
+        `BEGIN; ${migrations[index]}; PRAGMA user_version = ${index + 1}; COMMIT;`,
+      );
+    } catch (error) {
+      // After some errors, such as a full disk, SQLite has already rolled back.
+      await Promise.allSettled([database.execAsync('ROLLBACK')]);
+      throw error;
+    }
   }
 }

@@ -14,6 +14,11 @@ export function buildPage(items, extraFields = {}) {
   return { items, nextCursor: null, ...extraFields };
 }
 
+async function simulateLatency(latencyMs, config) {
+  await new Promise((resolve) => setTimeout(resolve, Math.min(latencyMs, config.timeout)));
+  if (latencyMs > config.timeout) throw new AxiosError('Timeout', AxiosError.ECONNABORTED, config);
+}
+
 /**
  * An in-memory API, passed in as the axios adapter. Its 403, 409 and 422 answers come from the
  * domain rules. A test adds the other routes that it needs with `addRoute`.
@@ -24,10 +29,12 @@ export class FakeApi {
   bills = [];
   isReachable = true;
   isSessionExpired = false;
+  /** Delays each request. One that would exceed its timeout fails when the timeout elapses. */
+  latencyMs = 0;
   /** The next write is applied, but its response is lost. */
   dropsNextWriteResponse = false;
   routes = [];
-  responsesByKey = new Map();
+  attemptsByKey = new Map();
 
   constructor(user) {
     this.user = user;
@@ -113,8 +120,13 @@ export class FakeApi {
     if (this.isSessionExpired && !request.signature.includes('/health')) {
       throw new FakeProblem(401, 'unauthenticated');
     }
-    if (this.responsesByKey.has(request.idempotencyKey)) {
-      return this.responsesByKey.get(request.idempotencyKey);
+    const fieldsJson = JSON.stringify({ ...request.body, updatedAt: undefined });
+    const firstAttempt = this.attemptsByKey.get(request.idempotencyKey);
+    if (firstAttempt) {
+      // Multipart bodies are not compared.
+      const isRepeat = request.body instanceof FormData || fieldsJson === firstAttempt.fieldsJson;
+      if (!isRepeat) throw new FakeProblem(422, 'idempotency_key_reused');
+      return firstAttempt.response;
     }
 
     const route = this.routes.find(({ pattern }) => pattern.test(request.signature));
@@ -123,13 +135,16 @@ export class FakeApi {
     const response = JSON.parse(
       JSON.stringify((await route.handleRequest({ ...request, id })) ?? null),
     );
-    if (request.idempotencyKey) this.responsesByKey.set(request.idempotencyKey, response);
+    if (request.idempotencyKey) {
+      this.attemptsByKey.set(request.idempotencyKey, { fieldsJson, response });
+    }
     return response;
   }
 
   adapter = async (config) => {
     const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (!this.isReachable) throw networkError;
+    if (this.latencyMs > 0) await simulateLatency(this.latencyMs, config);
     const request = {
       signature: `${config.method.toUpperCase()} ${config.url}`,
       query: config.params ?? {},

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { AdaptersContext } from '@/context/AdaptersContext';
 import { configureApi } from '@/services/api/httpClient';
@@ -10,6 +11,7 @@ import { FakeApi } from './FakeApi';
 
 function clearMemoryState() {
   for (const store of PERSISTED_STORES) store.setState(store.getInitialState());
+  onlineManager.setOnline(true);
 }
 
 beforeEach(clearMemoryState);
@@ -32,11 +34,14 @@ export async function renderApp(initialUrl = '/', adapters = createFakeAdapters(
   return adapters;
 }
 
-/** Simulates an app kill and a cold start: only what was in storage at the kill survives. */
-export async function restartApp(adapters?) {
+/**
+ * Simulates an app kill and a cold start: only what was in storage at the kill survives.
+ * The SQLite files belong to `adapters`, so pass the earlier ones to keep them.
+ */
+export async function restartApp(adapters?, initialUrl = '/') {
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   screen.unmount();
   clearMemoryState();
   await AsyncStorage.multiSet(storedEntries);
-  return renderApp('/', adapters);
+  return renderApp(initialUrl, adapters);
 }

@@ -1,6 +1,9 @@
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 const sqlJs = initSqlJs();
+
+// WebAssembly compiles in real time, which fake timers do not wait for.
+beforeAll(() => sqlJs);
 
 /** Returns an `OpenDatabase` on real SQLite. Its files last as long as the returned function. */
 export function createDatabaseOpener() {
