@@ -54,6 +54,7 @@ export function EndContractModal({ contract, onClose }: EndContractModalProps): 
         maxDate={maxDate}
         isRequired
       />
+      <Notice tone="amber" message={t('contracts.endEffect', { count: droppedCycleCount })} />
       <TextField
         control={control}
         name="reason"
@@ -61,7 +62,6 @@ export function EndContractModal({ contract, onClose }: EndContractModalProps): 
         label={t('common.reason')}
         isRequired
       />
-      <Notice tone="amber" message={t('contracts.endEffect', { count: droppedCycleCount })} />
     </FormModal>
   );
 }

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import type { Tone } from '@/constants/theme';
 import type { ContractDetail } from '@/services/api/contracts';
 import type { Schemas } from '@/services/api/types';
-import { formatMonth, formatShortDate } from '@/utils/format';
+import { formatMonth } from '@/utils/format';
 import { ExpandableRows } from './ExpandableRows';
 
 const STATUS_TONES: Record<Schemas['ScheduleEntry']['status'], Tone> = {
@@ -33,14 +33,11 @@ export function ScheduleCard({ contract }: { contract: ContractDetail }): ReactN
       {hasVoidedCycle && <Notice tone="amber" message={t('contracts.voidedCycleHint')} />}
       <ExpandableRows
         items={schedule}
-        renderItem={({ periodMonth, startDate, dueDate, status }) => (
+        renderItem={({ periodMonth, dueDate, status }) => (
           <ListRow
             key={periodMonth}
             title={formatMonth(periodMonth)}
-            subtitle={t('contracts.scheduleDates', {
-              startDate: formatShortDate(startDate),
-              dueDate: formatShortDate(dueDate),
-            })}
+            subtitle={t('contracts.cycleDueOn', { dueDate })}
             accessory={
               <Badge label={t(`contracts.scheduleStatus.${status}`)} tone={STATUS_TONES[status]} />
             }

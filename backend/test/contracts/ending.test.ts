@@ -2,6 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { Bill } from '../../src/db/models/Bill.ts';
 import { Notification } from '../../src/db/models/Notification.ts';
 import { generateBills } from '../../src/modules/bills/generation.ts';
+import { endContract } from '../../src/modules/contracts/ending.ts';
+import { lockContract } from '../../src/modules/contracts/queries.ts';
 import { recordPayments } from '../../src/modules/payments/ledger.ts';
 import { createBill, createContract, createUser } from '../support/factories.ts';
 import { setUpTestServer } from '../support/server.ts';
@@ -90,6 +92,18 @@ describe('POST /contracts/:id/end on 2026-03-15', () => {
     const response = await (await requestAsRole('finance')).post(`/bills/generate?month=${month}`);
 
     expect(response.body.createdCount).toBe(expectedCount);
+  });
+
+  it('keeps a generation that waits for it from billing a dropped cycle', async () => {
+    const { id, updatedAt } = await createContract();
+    const body = { endDate: '2026-03-15', reason: 'Store closed', updatedAt };
+
+    const response = await sendDuringWrite(
+      async (context) => endContract(context, await lockContract(context, id), body),
+      async () => (await requestAsRole('finance')).post('/bills/generate?month=2026-04'),
+    );
+
+    expect(response.body.createdCount).toBe(0);
   });
 
   it('voids the bills of a concurrent generation', async () => {
