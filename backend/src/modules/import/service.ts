@@ -77,9 +77,10 @@ export async function importWorkbook(
     const result = { firstBillingMonth, plan, errors, warnings };
     if (errors.length > 0) return { ...result, outcome: 'rejected' };
 
-    reportProgress(shouldCommit ? 'Writing the records' : 'Testing the writes');
     await queryRows('SAVEPOINT before_import');
-    await writePlan({ ...context, user }, plan, firstBillingMonth);
+    await writePlan({ ...context, user }, plan, firstBillingMonth, (step) =>
+      reportProgress(`${shouldCommit ? 'Writing' : 'Simulating'} ${step}`),
+    );
     if (!shouldCommit) await queryRows('ROLLBACK TO SAVEPOINT before_import');
     return { ...result, outcome: shouldCommit ? 'committed' : 'dryRun' };
   });

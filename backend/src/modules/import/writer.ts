@@ -59,7 +59,9 @@ export async function writePlan(
   context: UserContext,
   plan: ImportPlan,
   firstBillingMonth: string,
+  reportStep: (description: string) => void,
 ): Promise<void> {
+  const clients = listNewRecords(plan.clients);
   const stores = listNewRecords(plan.stores).map((store) => ({
     ...store,
     stageUpdatedAt: context.now,
@@ -73,8 +75,11 @@ export async function writePlan(
   const childContracts = contracts.filter(({ parentId }) => parentId !== null);
 
   await insertImportedRecords(context, Partner, listNewRecords(plan.partners));
-  await insertImportedRecords(context, Client, listNewRecords(plan.clients));
+  reportStep(`${clients.length} clients`);
+  await insertImportedRecords(context, Client, clients);
+  reportStep(`${stores.length} stores`);
   await insertImportedRecords(context, Store, stores);
+  reportStep(`${contracts.length} contracts`);
   await insertImportedRecords(context, Contract, topLevelContracts);
   await insertImportedRecords(context, Contract, childContracts);
   await signClients(context, plan.clientIdsToSign);
