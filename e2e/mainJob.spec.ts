@@ -101,6 +101,7 @@ test('refuses an overpayment on a partly paid bill', async ({ openApp, connectAp
   await api.post(`/bills/generate?month=${getMonth()}`);
   const page = await openApp('finance');
   await pressText(page, 'Sample Foods');
+  await expectText(page, 'No payments yet.');
   await pressButton(page, 'Record payment');
   await fillFields(page, { Amount: '4,000.00' });
   await pressButton(page, 'Save');
@@ -126,11 +127,10 @@ test('reports the sums of the settled bills', async ({ openApp, connectApi }) =>
     ['Partner shares', '¥1,000.00'],
   ]) {
     await openTab(page, tabName);
-    await page.getByRole('button', { name: 'HT-001' }).filter({ hasText: amount }).click();
+    await expectValue(page, 'Outstanding', amount);
     await pressButton(page, 'Mark settled');
     await pressButton(page, 'Confirm');
-    await expectText(page, 'Settled');
-    await pressButton(page, 'Back');
+    await expect(page.getByRole('button', { name: 'HT-001' })).toContainText('Settled');
   }
   await openTab(page, 'Reports');
 

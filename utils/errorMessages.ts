@@ -4,7 +4,7 @@ import type { Problem } from '@/services/api/types';
 
 export function translateErrorCode({ code, params }: Pick<Problem, 'code' | 'params'>): string {
   // A newer server may send a code that this version of the app does not know.
-  return t(`errors.${code}`, t('errors.internal_error'), { ...params });
+  return t([`errors.${code}`, 'errors.internal_error'], { replace: params });
 }
 
 /** Returns what to tell the user about a failed request. */

@@ -6,11 +6,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { MoneyText } from '@/components/ui/MoneyText';
 import { colors, sectionColors } from '@/constants/theme';
-import type { ResultOf } from '@/services/api/types';
+import type { BillPage } from '@/services/api/bills';
 
 interface BillTotalsCardProps {
   kind: BillKind;
-  page: ResultOf<'listBills'>;
+  page: BillPage;
 }
 
 export function BillTotalsCard({ kind, page }: BillTotalsCardProps): ReactNode {
@@ -24,6 +24,14 @@ export function BillTotalsCard({ kind, page }: BillTotalsCardProps): ReactNode {
       color: sectionColors.bills,
     },
   ];
+  const writtenOffCents = page.totals.amountCents - page.totals.paidCents - page.outstandingCents;
+  if (writtenOffCents > 0) {
+    figures.push({
+      label: t('common.status.written_off'),
+      cents: writtenOffCents,
+      color: colors.text,
+    });
+  }
   return (
     <Card style={styles.card}>
       {figures.map(({ label, cents, color }) => (

@@ -2,18 +2,31 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { QueryPlaceholder } from '@/components/shared/QueryPlaceholder';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { colors, spacing } from '@/constants/theme';
-import type { Report } from '@/services/api/reports';
+import { useReport } from '@/hooks/useReports';
+import type { Series } from './chartAxis';
 import { MetricCard } from './MetricCard';
 import { MonthlyBarChart } from './MonthlyBarChart';
 import { ProfitLineChart } from './ProfitLineChart';
 
-export function CashReport({ report }: { report: Report }): ReactNode {
+/** Opens the bills whose payments add up to a bar. Profit comes from the bills of every kind. */
+function openBarBills(paidMonth: string, series: Series): void {
+  const params = series === 'profit' ? { paidMonth } : { paidMonth, cashFlow: series };
+  router.push({ pathname: '/bills/list', params });
+}
+
+export function CashReport({ month }: { month: string }): ReactNode {
   const { t } = useTranslation();
   // The screen's gutter and the card's padding, on both sides.
   const chartWidth = useWindowDimensions().width - 4 * spacing.gutter;
+  const query = useReport(month);
+  const report = query.data;
+  if (!report) return <QueryPlaceholder query={query} />;
+
   const { months } = report;
   const previous = months.at(-2);
 
@@ -54,7 +67,8 @@ export function CashReport({ report }: { report: Report }): ReactNode {
         />
       </View>
       <Card title={t('reports.barChartTitle')}>
-        <MonthlyBarChart months={months} width={chartWidth} />
+        <AppText variant="caption">{t('reports.barChartHint')}</AppText>
+        <MonthlyBarChart key={month} months={months} opensAtLastMonth onSelectBar={openBarBills} />
       </Card>
       <Card title={t('reports.lineChartTitle')}>
         <ProfitLineChart months={months} width={chartWidth} />

@@ -1,51 +1,95 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { colors, spacing } from '@/constants/theme';
 import type { MonthFigures } from '@/services/api/reports';
 import { formatShortMonth } from '@/utils/format';
-import { calculateChartAxis, CHART_STYLE, Y_AXIS_WIDTH } from './chartAxis';
+import { calculateChartAxis, CHART_STYLE, SERIES, Y_AXIS_WIDTH, type Series } from './chartAxis';
+import { MonthTarget } from './MonthTarget';
 
-const BAR_WIDTH = 12;
+const BAR_WIDTH = 14;
 const BAR_GAP = 1;
 const GROUP_GAP = 10;
-const SERIES = ['income', 'expense', 'profit'] as const;
+const GROUP_WIDTH = SERIES.length * BAR_WIDTH + (SERIES.length - 1) * BAR_GAP;
 
 interface MonthlyBarChartProps {
   months: MonthFigures[];
-  width: number;
+  opensAtLastMonth?: boolean;
+  onSelectBar?: (month: string, series: Series) => void;
 }
 
-export function MonthlyBarChart({ months, width }: MonthlyBarChartProps): ReactNode {
-  const { t } = useTranslation();
-  const bars = months.flatMap((figures) =>
+function buildBars(months: MonthFigures[]): (barDataItem & { value: number })[] {
+  return months.flatMap((figures) =>
     SERIES.map((series, index) => ({
       value: figures[`${series}Cents`],
       frontColor: colors[series],
       spacing: index === SERIES.length - 1 ? GROUP_GAP : BAR_GAP,
       label: index === 0 ? formatShortMonth(figures.month) : undefined,
-      labelWidth: SERIES.length * (BAR_WIDTH + BAR_GAP),
+      labelWidth: GROUP_WIDTH,
     })),
-  ) satisfies barDataItem[];
+  );
+}
 
+export function MonthlyBarChart({
+  months,
+  opensAtLastMonth,
+  onSelectBar,
+}: MonthlyBarChartProps): ReactNode {
+  const { t } = useTranslation();
+  const scrollView = useRef<ScrollView>(null);
+  const bars = buildBars(months);
+  const chartProps = {
+    ...CHART_STYLE,
+    ...calculateChartAxis(bars.map(({ value }) => value)),
+    disableScroll: true,
+    disablePress: true,
+    endSpacing: 0,
+  };
+  const plotWidth = months.length * (GROUP_WIDTH + GROUP_GAP);
+
+  // The touch targets must scroll with the bars, so the scroll view is outside the chart, and a
+  // second chart without bars draws the fixed axis.
   return (
     <>
-      <BarChart
-        {...CHART_STYLE}
-        {...calculateChartAxis(bars.map(({ value }) => value))}
-        data={bars}
-        width={width - Y_AXIS_WIDTH}
-        barWidth={BAR_WIDTH}
-        barBorderRadius={2}
-        initialSpacing={GROUP_GAP}
-        endSpacing={0}
-        scrollToEnd
-        scrollAnimation={false}
-        disablePress
-      />
+      <View style={styles.chart}>
+        <View aria-hidden style={styles.axis}>
+          <BarChart {...chartProps} data={[]} hideRules />
+        </View>
+        <ScrollView
+          ref={scrollView}
+          horizontal
+          onContentSizeChange={() =>
+            opensAtLastMonth && scrollView.current?.scrollToEnd({ animated: false })
+          }
+        >
+          <View aria-hidden style={[styles.plot, { width: plotWidth }]}>
+            <BarChart
+              {...chartProps}
+              data={bars}
+              width={plotWidth}
+              hideYAxisText
+              yAxisLabelWidth={0}
+              barWidth={BAR_WIDTH}
+              barBorderRadius={2}
+              initialSpacing={GROUP_GAP / 2}
+            />
+          </View>
+          {onSelectBar && (
+            <View style={[styles.targets, { width: plotWidth }]}>
+              {months.map((figures) => (
+                <MonthTarget
+                  key={figures.month}
+                  figures={figures}
+                  onSelect={(series) => onSelectBar(figures.month, series)}
+                />
+              ))}
+            </View>
+          )}
+        </ScrollView>
+      </View>
       <View style={styles.legend}>
         {SERIES.map((series) => (
           <View key={series} style={styles.legendItem}>
@@ -59,6 +103,10 @@ export function MonthlyBarChart({ months, width }: MonthlyBarChartProps): ReactN
 }
 
 const styles = StyleSheet.create({
+  chart: { flexDirection: 'row' },
+  axis: { width: Y_AXIS_WIDTH, overflow: 'hidden' },
+  plot: { overflow: 'hidden' },
+  targets: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,6 +5,9 @@ const SECTION_COUNT = 4;
 const SECTION_HEIGHT = 36;
 export const Y_AXIS_WIDTH = 48;
 
+export const SERIES = ['income', 'expense', 'profit'] as const;
+export type Series = (typeof SERIES)[number];
+
 interface ChartAxis {
   stepValue: number;
   stepHeight: number;

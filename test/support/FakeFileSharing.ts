@@ -1,1 +1,9 @@
-export class FakeFileSharing {}
+export class FakeFileSharing {
+  sharedFiles = [];
+  isFailing = false;
+
+  async shareTextFile(file) {
+    if (this.isFailing) throw new Error('FakeFileSharing.isFailing is true');
+    this.sharedFiles.push(file);
+  }
+}

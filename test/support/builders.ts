@@ -53,12 +53,38 @@ export function buildBill(values = {}) {
     amountCents: 1_000_000,
     paidCents: 0,
     writtenOffCents: 0,
+    writtenOffOn: null,
     balanceCents: 1_000_000,
     dueDate: '2026-03-31',
     status: 'open',
     shareBasis: null,
     payments: [],
     ...TIMESTAMPS,
+    ...values,
+  };
+}
+
+export function buildPayment(values = {}) {
+  return {
+    id: randomUUID(),
+    billId: randomUUID(),
+    amountCents: 400_000,
+    paidOn: '2026-03-10',
+    reference: 'T-1',
+    recordedBy: 'finance-id',
+    recordedByName: 'Li Jing',
+    voided: false,
+    voidReason: null,
+    ...values,
+  };
+}
+
+export function buildBillPage(items, values = {}) {
+  return {
+    items,
+    nextCursor: null,
+    totals: { amountCents: 0, paidCents: 0 },
+    outstandingCents: 0,
     ...values,
   };
 }
