@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useIsFocused, useLocalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useCurrentUser } from '@/context/CurrentUserContext';
 import {
   getDraft,
@@ -37,8 +38,10 @@ function useOpenFormTracking(userId: string, hasDraft: boolean): void {
     if (!isFocused || !hasDraft) return;
     setOpenForm(userId, JSON.parse(locationJson) as FormLocation);
     return () => {
-      // A form that an expired session closes is reopened after sign-in.
-      if (useSession.getState().user?.id === userId) setOpenForm(userId, undefined);
+      // An expired session unmounts the form, and so does Android when it destroys the activity.
+      const isInterrupted =
+        useSession.getState().user?.id !== userId || AppState.currentState === 'background';
+      if (!isInterrupted) setOpenForm(userId, undefined);
     };
   }, [isFocused, hasDraft, userId, locationJson]);
 }

@@ -138,6 +138,7 @@ export function useSubmitForm<Input extends FieldValues, Output, Result>({
     showSuccessToast(typeof successMessage === 'string' ? successMessage : successMessage(result));
     // If the user left while the request was in flight, `onSuccess` would close another screen.
     if (navigation.isFocused()) onSuccess(result);
+    else form.reset(defaultValues);
   });
 
   function discardDraft(): void {

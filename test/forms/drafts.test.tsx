@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { advanceTime, fillFields, pressButton } from '../support/actions';
+import { emitAppState } from '../support/appLifecycle';
 import { buildClient } from '../support/builders';
 import { renderApp, restartApp, signInAs } from '../support/renderApp';
 import { CLIENT_FIELDS } from './support';
@@ -34,6 +35,17 @@ describe('after an app kill', () => {
     await screen.findByLabelText('Client name');
 
     await restartApp();
+
+    expect(await screen.findByLabelText('Client name')).toHaveDisplayValue('Sample Foods');
+  });
+
+  it('reopens the form if the system unmounted it in the background first', async () => {
+    await fillClientForm();
+    await emitAppState('background');
+    screen.unmount();
+
+    await emitAppState('active');
+    await renderApp();
 
     expect(await screen.findByLabelText('Client name')).toHaveDisplayValue('Sample Foods');
   });

@@ -11,7 +11,8 @@ beforeEach(() => {
   });
 });
 
-function emitAppState(state) {
+export function emitAppState(state) {
+  AppState.currentState = state;
   return act(async () => [...listeners].forEach((listener) => listener(state)));
 }
 
