@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.cardGap,
     minHeight: sizes.menuRow,
-    paddingVertical: spacing.tiny,
+    paddingVertical: spacing.small,
   },
   labels: { flex: 1, gap: 2 },
 });
