@@ -13,5 +13,8 @@ const adapters = {
   ...(Platform.OS === 'web' ? browserAdapters : {}),
 };
 
+// The developer console and the end-to-end tests script alerts through this global.
+Object.assign(globalThis, { pushGateway: adapters.pushGateway });
+
 configureApi({ baseURL: getDevApiUrl() });
 registerRootComponent(() => <AppRoot adapters={adapters} />);

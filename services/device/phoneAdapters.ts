@@ -4,13 +4,15 @@ import { PhoneDatePicker } from './DatePicker';
 import { phoneDeviceLock } from './deviceLock';
 import { phoneFileSharing } from './fileSharing';
 import { phonePhotoPicker } from './photoPicker';
-import { phonePushGateway } from './pushGateway';
 
-export const phoneAdapters: Adapters = {
+/**
+ * Each entry point adds its own `pushGateway`, so that the dev entry never imports
+ * expo-notifications, which Expo Go and browsers support only in part.
+ */
+export const phoneAdapters: Omit<Adapters, 'pushGateway'> = {
   DatePicker: PhoneDatePicker,
   deviceLock: phoneDeviceLock,
   fileSharing: phoneFileSharing,
   photoPicker: phonePhotoPicker,
-  pushGateway: phonePushGateway,
   openDatabase: openDatabaseAsync,
 };

@@ -7,7 +7,9 @@ import { Icon } from '@/components/ui/Icon';
 import { getTabTitleKey, ROLE_NAVIGATION, TAB_ICONS, type TabName } from '@/constants/navigation';
 import { colors, sectionColors } from '@/constants/theme';
 import { useCurrentUser } from '@/context/CurrentUserContext';
+import { useUnreadCount } from '@/hooks/useNotifications';
 import { useReopenForm } from '@/hooks/useReopenForm';
+import { formatBadgeCount } from '@/utils/notifications';
 
 /** Taller than the default, which clips Chinese labels. */
 const TAB_BAR_HEIGHT = 58;
@@ -16,10 +18,20 @@ export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCount();
   useReopenForm();
 
   const { tabs } = ROLE_NAVIGATION[role];
   const hiddenTabs = (Object.keys(TAB_ICONS) as TabName[]).filter((name) => !tabs.includes(name));
+  const badgeTab = tabs.includes('notifications') ? 'notifications' : 'menu';
+  const badgeOptions = {
+    tabBarBadge: formatBadgeCount(unreadCount),
+    tabBarBadgeStyle: styles.badge,
+    tabBarAccessibilityLabel: t('notifications.tabLabel', {
+      title: t(getTabTitleKey(badgeTab, role)),
+      unreadCount,
+    }),
+  };
 
   return (
     <Tabs
@@ -41,6 +53,7 @@ export default function TabsLayout(): ReactNode {
           options={{
             title: t(getTabTitleKey(name, role)),
             tabBarIcon: ({ color }) => <Icon name={TAB_ICONS[name]} size={24} color={color} />,
+            ...(name === badgeTab && unreadCount > 0 && badgeOptions),
           }}
         />
       ))}
@@ -55,4 +68,11 @@ const styles = StyleSheet.create({
   // Each tab starts from its label's width, so that "Reconciliation" fits on a narrow phone.
   item: { flex: undefined, flexGrow: 1, flexBasis: 'auto' },
   label: { fontSize: 11, lineHeight: 16 },
+  // The badge is at most as wide as the icon, and "99+" must fit.
+  badge: {
+    paddingHorizontal: 2,
+    fontSize: 10,
+    color: colors.textOnAccent,
+    backgroundColor: colors.danger,
+  },
 });

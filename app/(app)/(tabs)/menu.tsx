@@ -7,17 +7,28 @@ import { ScreenContent } from '@/components/shared/ScreenContent';
 import { TabScreen } from '@/components/shared/TabScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ROLE_NAVIGATION, TAB_ICONS } from '@/constants/navigation';
 import { sectionColors, spacing } from '@/constants/theme';
-import { useCurrentUser } from '@/context/CurrentUserContext';
+import { useCurrentUser, useHasPermission } from '@/context/CurrentUserContext';
+import { useUnreadCount } from '@/hooks/useNotifications';
 import { joinDetails } from '@/utils/format';
+import { formatBadgeCount } from '@/utils/notifications';
 
 export default function MenuScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const canSendMessage = useHasPermission('message.send');
+  const unreadCount = useUnreadCount();
+  const unreadBadge = unreadCount > 0 && (
+    <Badge
+      tone="red"
+      label={t('notifications.unreadCount', { unreadCount: formatBadgeCount(unreadCount) })}
+    />
+  );
 
   return (
     <TabScreen name="menu" section="menu" subtitle={user.companyName}>
@@ -38,9 +49,17 @@ export default function MenuScreen(): ReactNode {
               key={name}
               icon={TAB_ICONS[name]}
               title={t(`common.tabs.${name}`)}
+              accessory={name === 'notifications' && unreadBadge}
               onPress={() => router.navigate(`/${name}`)}
             />
           ))}
+          {canSendMessage && (
+            <ListRow
+              icon="megaphone"
+              title={t('notifications.sendMessage')}
+              onPress={() => router.push('/messages/new')}
+            />
+          )}
         </RowGroup>
         <RowGroup>
           <ListRow
