@@ -1,5 +1,7 @@
 import { createServiceContext, type Dependencies, type ServiceContext } from '../context.ts';
 import { getZonedDateTime } from '../domain/companyTime.ts';
+import { endExpiredContracts } from '../modules/contracts/expiry.ts';
+import { writeRenewalReminders } from '../modules/contracts/renewalReminders.ts';
 import { writeBillReminders } from '../modules/notifications/billReminders.ts';
 import { deleteExpiredRows } from './cleanup.ts';
 import { enqueueDigests } from './digests.ts';
@@ -19,8 +21,10 @@ const WORKDAY_START = '08:00';
 
 /** In running order: the digests come last, to include the day's reminders. */
 const DAILY_JOBS: DailyJob[] = [
+  { name: 'end_expired_contracts', startTime: MIDNIGHT, run: endExpiredContracts },
   { name: 'delete_expired_rows', startTime: MIDNIGHT, run: deleteExpiredRows },
   { name: 'write_bill_reminders', startTime: WORKDAY_START, run: writeBillReminders },
+  { name: 'write_renewal_reminders', startTime: WORKDAY_START, run: writeRenewalReminders },
   { name: 'enqueue_digests', startTime: WORKDAY_START, run: enqueueDigests },
 ];
 

@@ -14,6 +14,8 @@ CREATE TABLE notifications (
 CREATE INDEX notifications_user ON notifications (user_id, at, id);
 CREATE INDEX notifications_unread ON notifications (user_id, at, id)
   INCLUDE (target_type, target_id) WHERE NOT read;
+-- Deleting a draft also deletes its notifications.
+CREATE INDEX notifications_contract ON notifications (target_id) WHERE target_type = 'contract';
 
 -- The reminders that have been written. Bills are never deleted, so bill_id needs no foreign key,
 -- whose check would lock each of the bills that fall due together.

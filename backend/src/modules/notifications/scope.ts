@@ -6,14 +6,11 @@ import { buildBillScope } from '../bills/scope.ts';
 import { buildContractScope } from '../contracts/scope.ts';
 import { buildStoreScope } from '../stores/scope.ts';
 
-function buildTargetLookup(table: string, recordScope: string): string {
+function buildRecordTargetCondition(table: string, recordScope: string): string {
+  // Saves one lookup per notification for the roles that have the most of them.
+  if (recordScope === 'TRUE') return 'TRUE';
   return `EXISTS (
     SELECT FROM ${table} WHERE ${table}.id = "Notification".target_id AND ${recordScope})`;
-}
-
-/** For a table whose rows are never deleted, an unrestricted `recordScope` needs no lookup. */
-function buildPermanentTargetCondition(table: string, recordScope: string): string {
-  return recordScope === 'TRUE' ? 'TRUE' : buildTargetLookup(table, recordScope);
 }
 
 /** The text of such a notification sums up its query, so a partner reads only its own. */
@@ -26,10 +23,9 @@ function buildQueryTargetCondition(user: Actor, permission: Permission): string 
 /** Returns the SQL condition for the notifications of `user` whose target that user may still read. */
 export function buildNotificationScope(user: Actor): string {
   const conditionsByTargetType: Record<NotificationTargetType, string> = {
-    bill: buildPermanentTargetCondition('bills', buildBillScope(user, 'bills')),
-    store: buildPermanentTargetCondition('stores', buildStoreScope(user, 'stores')),
-    // The lookup also hides the notifications about a deleted draft.
-    contract: buildTargetLookup('contracts', buildContractScope(user, 'contracts')),
+    bill: buildRecordTargetCondition('bills', buildBillScope(user, 'bills')),
+    store: buildRecordTargetCondition('stores', buildStoreScope(user, 'stores')),
+    contract: buildRecordTargetCondition('contracts', buildContractScope(user, 'contracts')),
     bill_list: buildQueryTargetCondition(user, 'bill.list'),
     statement: buildQueryTargetCondition(user, 'statement.read'),
   };
