@@ -13,8 +13,10 @@ interface PagedCardProps<Item> {
   title: string;
   query: PagedQuery<{ items: Item[]; nextCursor: string | null }>;
   renderItem: (item: Item) => ReactNode;
-  emptyMessage: string;
+  emptyMessage: string | undefined;
   accessory?: ReactNode;
+  /** Shown between the title and the rows. */
+  header?: ReactNode;
 }
 
 /** A card on a detail screen that lists related records, a few at a time. */
@@ -24,6 +26,7 @@ export function PagedCard<Item extends { id: string }>({
   renderItem,
   emptyMessage,
   accessory,
+  header,
 }: PagedCardProps<Item>): ReactNode {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
@@ -36,8 +39,11 @@ export function PagedCard<Item extends { id: string }>({
 
   return (
     <Card title={title} accessory={accessory}>
+      {header}
       {!query.data && <QueryPlaceholder query={query} isCompact />}
-      {query.data && items.length === 0 && <AppText variant="secondary">{emptyMessage}</AppText>}
+      {query.data && items.length === 0 && emptyMessage !== undefined && (
+        <AppText variant="secondary">{emptyMessage}</AppText>
+      )}
       {items.slice(0, rowCount).map((item) => (
         <Fragment key={item.id}>{renderItem(item)}</Fragment>
       ))}

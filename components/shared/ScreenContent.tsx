@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -9,13 +10,14 @@ export function ScreenContent({ children }: { children: ReactNode }): ReactNode 
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh();
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={spacing.sectionGap}
       keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
     >
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

@@ -44,6 +44,15 @@ export function buildAuthorizedSource(
 function handleFailure(error: unknown, token: string | null): never {
   if (!isAxiosError<Problem | undefined>(error)) throw error;
   const problem = error.response?.data;
+  // A proxy's size limit is a refusal: as a network failure, the upload would be retried forever.
+  if (!problem?.code && error.response?.status === 413) {
+    throw new ApiError({
+      status: 413,
+      code: 'body_too_large',
+      title: 'Content Too Large',
+      detail: error.message,
+    });
+  }
   // An answer that is not a problem comes from a proxy that cannot reach the server.
   if (!problem?.code) {
     markOffline();

@@ -2,20 +2,10 @@ import type { UserContext } from '../../context.ts';
 import { Client } from '../../db/models/Client.ts';
 import type { NotificationTranslations } from '../../db/models/Notification.ts';
 import type { Language } from '../../domain/enums.ts';
+import { STAGE_NAMES } from '../../domain/stageNames.ts';
 import { getActingRole, type Stage, type StageDirection } from '../../domain/stages.ts';
 import { notifyUsers } from '../notifications/writer.ts';
 import type { StoreResponse } from './schemas.ts';
-
-const STAGE_NAMES: Record<Stage, Record<Language, string>> = {
-  1: { en: 'Assigned', zh: '已指派' },
-  2: { en: 'Survey scheduled', zh: '已预约勘察' },
-  3: { en: 'On-site survey', zh: '现场勘察' },
-  4: { en: 'Survey report', zh: '勘察报告' },
-  5: { en: 'Proposal', zh: '方案' },
-  6: { en: 'Proposal approved', zh: '方案通过' },
-  7: { en: 'Installation', zh: '安装施工' },
-  8: { en: 'Accepted', zh: '已验收' },
-};
 
 const DIRECTION_TITLES: Record<StageDirection, Record<Language, string>> = {
   advance: { en: 'Store advanced', zh: '门店进入新阶段' },
@@ -52,7 +42,7 @@ export function notifyStoreAssigned(
       title: 'Store assigned to you',
       body: `You are the engineer for ${name} (${clientName}).`,
     },
-    zh: { title: '有门店指派给你', body: `你已被指派为${name}（${clientName}）的工程师。` },
+    zh: { title: '有门店指派给您', body: `您已被指派为${name}（${clientName}）的工程师。` },
   });
 }
 
