@@ -1,7 +1,7 @@
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './context.ts';
-import { runWithRequestTimeout } from './db/responseTimeout.ts';
+import { runInRequestScope } from './db/outageHandling.ts';
 import { handleError, rejectUnknownRoute } from './http/errorHandler.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
 import { routes } from './modules/routes.ts';
@@ -14,7 +14,7 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
   app.use(createRequestLogger(dependencies.logger), helmet(), ...middleware);
   for (const route of routes) {
     app[route.method](route.path, (request, response) =>
-      runWithRequestTimeout(() =>
+      runInRequestScope(() =>
         route.execute({ ...dependencies, logger: request.log }, request, response),
       ),
     );

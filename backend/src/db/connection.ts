@@ -2,7 +2,7 @@ import pg from 'pg';
 import { ConnectionError, Sequelize } from 'sequelize';
 import { OperatorError } from '../operatorError.ts';
 import { initModels } from './models/index.ts';
-import { addResponseTimeout } from './responseTimeout.ts';
+import { addOutageHooks } from './outageHandling.ts';
 import { transactionNamespace } from './transactionNamespace.ts';
 
 // The first timeout that expires fails the request, and each is below the app's 10-second timeout.
@@ -58,7 +58,7 @@ export async function connectDatabase(
       ...(hasQueryTimeouts ? SESSION_TIMEOUTS : {}),
     },
   });
-  if (hasQueryTimeouts) addResponseTimeout(sequelize);
+  if (hasQueryTimeouts) addOutageHooks(sequelize);
   initModels(sequelize);
   try {
     await sequelize.authenticate();

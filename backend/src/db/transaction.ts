@@ -1,6 +1,7 @@
 import { Transaction } from 'sequelize';
 import { getSequelize } from './connection.ts';
 import { getErrorCode } from './errors.ts';
+import { recordTransactionError } from './outageHandling.ts';
 
 const DEADLOCK_SQL_STATE = '40P01';
 const MAX_ATTEMPT_COUNT = 3;
@@ -16,7 +17,10 @@ export async function runInTransaction<Result>(operation: () => Promise<Result>)
     try {
       return await getSequelize().transaction(operation);
     } catch (error) {
-      if (getErrorCode(error) !== DEADLOCK_SQL_STATE || attempt === MAX_ATTEMPT_COUNT) throw error;
+      if (getErrorCode(error) !== DEADLOCK_SQL_STATE || attempt === MAX_ATTEMPT_COUNT) {
+        recordTransactionError(error);
+        throw error;
+      }
     }
   }
 }

@@ -1,9 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 import { Client } from '../../src/db/models/Client.ts';
 import { queryRow } from '../../src/db/sql.ts';
-import { postClient } from '../support/processRequests.ts';
 import { lockTable, terminateSession, waitForBlockedSession } from '../support/databaseSessions.ts';
-import { createUser } from '../support/factories.ts';
+import { createStore, createUser } from '../support/factories.ts';
+import { postClient, postStageAdvance } from '../support/processRequests.ts';
 import { config } from '../support/server.ts';
 import { setUpProcessTests, startServerProcess, WAIT_OPTIONS } from '../support/serverProcess.ts';
 import { startTcpProxy, startTcpServer } from '../support/tcpProxy.ts';
@@ -81,6 +81,21 @@ describe('the server answers 503 within the app timeout and recovers', () => {
     proxy.suspendForwarding();
     await releaseLock();
     expect(await pendingResponse).toMatchObject(UNAVAILABLE_RESPONSE);
+
+    proxy.resumeForwarding();
+    await expectRecovery(server, user);
+  });
+
+  it('when the database stops responding during a photo upload', async () => {
+    const { proxy, server, user } = await startServerBehindProxy();
+    const store = await createStore();
+    await lockTable('stage_events');
+
+    const [response] = await Promise.all([
+      postStageAdvance(server.requestAs(user), store),
+      waitForBlockedSession('stage_events').then(proxy.suspendForwarding),
+    ]);
+    expect(response).toMatchObject(UNAVAILABLE_RESPONSE);
 
     proxy.resumeForwarding();
     await expectRecovery(server, user);
