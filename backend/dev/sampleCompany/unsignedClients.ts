@@ -1,0 +1,105 @@
+import type { SampleClient } from './types.ts';
+
+export const PROSPECTS: SampleClient[] = [
+  {
+    name: '云朵母婴生活馆',
+    contactName: '何佳',
+    contactPhone: '13800000110',
+    address: '上海市闵行区都市路3800号',
+    createdMonthOffset: -2,
+    owner: 'business',
+    engineer: 'engineer',
+    partnerUser: 'partner',
+    stores: [
+      {
+        name: '莘庄店',
+        address: '上海市闵行区莘松路120号',
+        stage: 2,
+        comments: [['business', '店长只有上午在店，请提前电话联系。']],
+      },
+      { name: '松江店', address: '上海市松江区新松江路925号', stage: 1 },
+    ],
+  },
+  {
+    name: 'Blue Fern Kitchen',
+    contactName: 'Olivia Ng',
+    contactPhone: '13800000111',
+    address: '318 Julu Road, Shanghai',
+    createdMonthOffset: -2,
+    owner: 'business',
+    engineer: 'engineer',
+    stores: [
+      {
+        name: 'Julu Road',
+        address: '318 Julu Road, Shanghai',
+        stage: 5,
+        comments: [['admin', 'We can offer 5% off for a two-year term.']],
+      },
+    ],
+    notes: 'Comparing three quotes; decides this month.',
+  },
+  {
+    name: '明眸眼镜',
+    contactName: '杨帆',
+    contactPhone: '13800000112',
+    address: '无锡市梁溪区人民中路109号',
+    createdMonthOffset: -2,
+    owner: 'liu.yang',
+    engineer: 'engineer',
+    partnerUser: 'wu.min',
+    stores: [{ name: '三阳广场店', address: '无锡市梁溪区中山路333号', stage: 3 }],
+  },
+  {
+    name: 'Paws & Pals 宠物医院',
+    contactName: 'Kevin Xu',
+    contactPhone: '13800000113',
+    address: '上海市徐汇区宜山路455号',
+    createdMonthOffset: -1,
+    owner: 'business',
+    engineer: 'engineer',
+    stores: [],
+    notes: '展会上结识，已发送公司介绍。',
+  },
+];
+
+export const TERMINATED_CLIENTS: SampleClient[] = [
+  {
+    name: '鲜丰里便利店',
+    contactName: '高峰',
+    contactPhone: '13800000114',
+    address: '嘉兴市南湖区中山东路720号',
+    createdMonthOffset: -14,
+    owner: 'business',
+    engineer: 'engineer',
+    stores: [
+      {
+        name: '南湖店',
+        address: '嘉兴市南湖区南溪西路88号',
+        isArchived: true,
+        contract: {
+          number: 'HT-1014',
+          startMonthOffset: -11,
+          monthCount: 24,
+          clientFeeCents: 420_000,
+          payableCents: 260_000,
+          earlyEnd: { monthOffset: -6, reason: '门店停业，双方协商提前终止。' },
+        },
+      },
+    ],
+    paymentDay: 18,
+    unpaidMonthOffsets: [-7, -6, -5, -4, -3],
+    writeOff: { monthOffset: -3, reason: '客户已注销，余款无法收回。' },
+    termination: { monthOffset: -3, reason: '公司已注销。' },
+  },
+  {
+    name: 'Northgate Cinemas',
+    contactName: 'Daniel Ho',
+    contactPhone: '13800000115',
+    address: '1500 Gonghexin Road, Shanghai',
+    createdMonthOffset: -7,
+    owner: 'liu.yang',
+    engineer: 'chen.hao',
+    stores: [],
+    termination: { monthOffset: -4, reason: 'Chose another supplier.' },
+  },
+];
