@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { advanceTime, fillFields, pressButton } from '../support/actions';
 import { emitAppState } from '../support/appLifecycle';
-import { buildClient } from '../support/builders';
+import { buildBill, buildClient } from '../support/builders';
+import { buildPage } from '../support/FakeApi';
 import { renderApp, restartApp, signInAs } from '../support/renderApp';
 import { CLIENT_FIELDS } from './support';
 
@@ -93,14 +94,21 @@ describe('after an app kill', () => {
 
   it('reopens a dialog of a tab screen without stacking a second screen', async () => {
     const api = signInAs('finance');
-    api.addRoute('POST /bills/generate', () => ({ createdCount: 3 }));
-    await renderApp('/reconciliation?dialog=generate');
-    api.dropsNextWriteResponse = true;
-    await pressButton('Generate');
+    const bill = buildBill();
+    const totals = {
+      amountCents: 1_000_000,
+      paidCents: 0,
+      writtenOffCents: 0,
+      balanceCents: 1_000_000,
+    };
+    api.bills.push(bill);
+    api.addRoute('GET /bills', () => buildPage([bill], { totals }));
+    await renderApp(`/reconciliation?dialog=payment&billId=${bill.id}`);
+    await fillFields({ Amount: '4000' });
 
     await restartApp();
 
-    expect(await screen.findByText(/Your last attempt got no answer/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('4000');
     expect(router.canGoBack()).toBe(false);
   });
 

@@ -47,7 +47,7 @@ describe('a payment whose response was lost', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/earlier attempt was saved after all/);
+    expect(screen.getByRole('status')).toHaveTextContent(/earlier attempt was saved after all/);
     expect(bill.paidCents).toBe(400_000);
   });
 
