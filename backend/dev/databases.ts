@@ -40,3 +40,11 @@ export async function createDatabaseIfMissing(
 export async function dropDatabase(databaseName: string): Promise<void> {
   await queryServer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
 }
+
+export async function listDatabaseNames(prefix: string): Promise<string[]> {
+  const { rows } = await queryServer(
+    'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
+    [prefix],
+  );
+  return rows.map(({ datname }) => datname);
+}

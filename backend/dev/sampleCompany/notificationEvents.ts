@@ -15,6 +15,7 @@ const UNREAD_DAY_COUNT = 4;
 /** The days around the sample's due dates and end dates. A run on every day would be slow. */
 const JOB_DAYS_OF_MONTH = [1, 13, 16, 28];
 
+/** Unlike `runDailyJobs`, this joins the current transaction and enqueues no digest mail. */
 async function runScheduledJobs(context: ServiceContext): Promise<void> {
   await endExpiredContracts(context);
   await writeRenewalReminders(context);
