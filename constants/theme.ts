@@ -42,6 +42,15 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
+/** From not yet due to over 90 days overdue. */
+export const agingColors = {
+  notDueCents: '#3B82F6',
+  days1To30Cents: '#FBBF24',
+  days31To60Cents: '#F97316',
+  days61To90Cents: '#DC2626',
+  over90DaysCents: '#7F1D1D',
+} as const;
+
 export const spacing = { tiny: 4, small: 8, cardGap: 12, gutter: 16, sectionGap: 24 } as const;
 export const radii = { control: 8, card: 12, dialog: 16, pill: 999 } as const;
 export const sizes = { touchTarget: 44, control: 48, menuRow: 56 } as const;

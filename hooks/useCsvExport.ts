@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { HeaderAction } from '@/components/shared/Header';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useIsOnline } from '@/state/connectivity';
-import { getToday } from '@/utils/companyTime';
 import { describeError } from '@/utils/errorMessages';
+import { buildFileName } from '@/utils/fileName';
 import { showErrorToast } from '@/utils/toast';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -24,7 +24,7 @@ export function useCsvExport(title: string, fetchCsv: () => Promise<string>): He
   async function shareCsv(csv: string): Promise<void> {
     try {
       await fileSharing.shareTextFile({
-        fileName: `${title.replace(/\s+/g, '_')}_${getToday()}.csv`,
+        fileName: buildFileName(title, 'csv'),
         mimeType: 'text/csv',
         text: restoreByteOrderMark(csv),
       });

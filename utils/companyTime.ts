@@ -1,4 +1,4 @@
-import { getMonthOfDate } from '@domain/calendar';
+import { addMonthsToMonth, getMonthOfDate } from '@domain/calendar';
 import { getZonedDateTime } from '@domain/companyTime';
 import { useSession } from '@/state/session';
 
@@ -13,4 +13,8 @@ export function getToday(): string {
 
 export function getCurrentMonth(): string {
   return getMonthOfDate(getToday());
+}
+
+export function getPreviousMonth(): string {
+  return addMonthsToMonth(getCurrentMonth(), -1);
 }

@@ -8,7 +8,7 @@ import { MoneyText } from '@/components/ui/MoneyText';
 import { colors } from '@/constants/theme';
 import type { ContractDetail } from '@/services/api/contracts';
 import { ContractRow } from './ContractRow';
-import { ExpandableRows } from './ExpandableRows';
+import { ExpandableRows } from '@/components/shared/ExpandableRows';
 
 /** A parent's children, and the totals of the parent with its children. */
 export function ChildContractsCard({ contract }: { contract: ContractDetail }): ReactNode {

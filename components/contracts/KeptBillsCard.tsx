@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import type { ContractDetail } from '@/services/api/contracts';
 import { ContractBillRow } from './ContractBillRow';
-import { ExpandableRows } from './ExpandableRows';
+import { ExpandableRows } from '@/components/shared/ExpandableRows';
 
 /** The bills of dropped cycles that an early end could not void. */
 export function KeptBillsCard({ bills }: { bills: ContractDetail['keptBills'] }): ReactNode {

@@ -9,7 +9,7 @@ import type { Tone } from '@/constants/theme';
 import type { ContractDetail } from '@/services/api/contracts';
 import type { Schemas } from '@/services/api/types';
 import { formatMonth } from '@/utils/format';
-import { ExpandableRows } from './ExpandableRows';
+import { ExpandableRows } from '@/components/shared/ExpandableRows';
 
 const STATUS_TONES: Record<Schemas['ScheduleEntry']['status'], Tone> = {
   planned: 'blue',

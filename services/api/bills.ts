@@ -1,4 +1,4 @@
-import { callApi } from './httpClient';
+import { callApi, EXPORT_TIMEOUT_MS } from './httpClient';
 import type { BodyOf, QueryOf, ResultOf, Schemas } from './types';
 
 export type Bill = Schemas['Bill'];
@@ -7,9 +7,6 @@ export type BillFilter = NonNullable<QueryOf<'exportBills'>>;
 export type BillPage = ResultOf<'listBills'>;
 export type GenerationPreview = Schemas['GenerationPreview'];
 export type Payment = Schemas['Payment'];
-
-/** A timeout covers the whole download, and a large export takes longer than other requests. */
-const EXPORT_TIMEOUT_MS = 120_000;
 
 export function listBills(query: QueryOf<'listBills'>): Promise<ResultOf<'listBills'>> {
   return callApi('get', '/bills', { query });

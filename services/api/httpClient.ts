@@ -6,6 +6,8 @@ import type { paths } from './schema';
 import type { OperationBody, OperationQuery, OperationResult, Problem } from './types';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+/** A timeout covers the whole download, and a large export takes longer than other requests. */
+export const EXPORT_TIMEOUT_MS = 120_000;
 
 // The XHR adapter, because fetch rejects React Native's `{ uri }` multipart parts.
 const httpClient = axios.create({ adapter: 'xhr', timeout: REQUEST_TIMEOUT_MS });

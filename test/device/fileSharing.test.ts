@@ -1,9 +1,11 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { phoneFileSharing } from '@/services/device/fileSharing';
 
 // jest-expo backs expo-file-system with that package's own in-memory mock.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
 function shareText(text) {
   return phoneFileSharing.shareTextFile({ fileName: 'bills.csv', mimeType: 'text/csv', text });
@@ -40,4 +42,16 @@ it('rejects if the share sheet fails', async () => {
   shareAsync.mockRejectedValueOnce(new Error('Failed to share the file'));
 
   await expect(shareText('a')).rejects.toThrow('Failed to share the file');
+});
+
+it('shares the printed PDF under the given name', async () => {
+  const printedFile = new File(Paths.cache, 'random.pdf');
+  printedFile.create();
+  printedFile.write('%PDF');
+  printToFileAsync.mockResolvedValue({ uri: printedFile.uri });
+
+  await phoneFileSharing.sharePdf({ fileName: 'statement.pdf', html: '<p>Statement</p>' });
+
+  expect(shareAsync.mock.lastCall[0]).toMatch(/statement\.pdf$/);
+  expect(String(await readSharedBytes())).toBe('%PDF');
 });

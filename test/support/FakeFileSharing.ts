@@ -6,4 +6,8 @@ export class FakeFileSharing {
     if (this.isFailing) throw new Error('FakeFileSharing.isFailing is true');
     this.sharedFiles.push(file);
   }
+
+  sharePdf(file) {
+    return this.shareTextFile(file);
+  }
 }

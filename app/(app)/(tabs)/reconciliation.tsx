@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BILL_KINDS, type BillKind } from '@domain/enums';
+import { BalanceList } from '@/components/balances/BalanceList';
+import { CounterpartyButton } from '@/components/balances/CounterpartyButton';
+import { openTransfer } from '@/components/balances/counterpartyLinks';
+import { ReconciliationToolbar } from '@/components/balances/ReconciliationToolbar';
 import { BillCard } from '@/components/bills/BillCard';
 import { BillFilterControls } from '@/components/bills/BillFilterControls';
 import { BillList } from '@/components/bills/BillList';
@@ -12,13 +16,16 @@ import { PeriodFilterSheet } from '@/components/bills/PeriodFilterSheet';
 import { UnbilledMonthsNotice } from '@/components/bills/UnbilledMonthsNotice';
 import { useBillExport } from '@/components/bills/useBillExport';
 import { useBillFilter } from '@/components/bills/useBillFilter';
+import type { HeaderAction } from '@/components/shared/Header';
 import { ScreenFooter } from '@/components/shared/ScreenFooter';
 import { TabScreen } from '@/components/shared/TabScreen';
 import { WriteButton } from '@/components/shared/WriteButton';
+import { Columns } from '@/components/ui/Columns';
 import { UnderlinedTabs } from '@/components/ui/UnderlinedTabs';
 import { useBillList } from '@/hooks/useBills';
 import { useDialog } from '@/hooks/useDialog';
 import type { BillFilter } from '@/services/api/bills';
+import { useIsOnline } from '@/state/connectivity';
 import { getCurrentMonth } from '@/utils/companyTime';
 import { formatMonth } from '@/utils/format';
 
@@ -32,61 +39,95 @@ export default function ReconciliationScreen(): ReactNode {
   const { dialogName, openDialog, closeDialog } = useDialog<'month' | 'generate'>();
   const query = useBillList(filter);
   const exportAction = useBillExport(filter);
-  const generationMonth = filter.periodMonth ?? currentMonth;
+  const isOnline = useIsOnline();
+  const [isGrouped, setIsGrouped] = useState(false);
+  const { kind, periodMonth } = filter;
+  const selectedMonth = periodMonth ?? currentMonth;
 
-  function reviewMonth(periodMonth: string): void {
-    updateFilter({ periodMonth });
+  function changeGrouping(shouldGroup: boolean): void {
+    // Each view has its own search bar, which starts empty.
+    updateFilter({ search: undefined });
+    setIsGrouped(shouldGroup);
+  }
+
+  function reviewMonth(month: string): void {
+    updateFilter({ periodMonth: month });
     openDialog('generate');
   }
+
+  const toolbar = (
+    <ReconciliationToolbar
+      kind={kind}
+      statementMonth={selectedMonth}
+      isGrouped={isGrouped}
+      onGroupedChange={changeGrouping}
+    />
+  );
+  const monthAction: HeaderAction = {
+    icon: 'calendar',
+    label: t('common.chooseMonth'),
+    onPress: () => openDialog('month'),
+  };
 
   return (
     <TabScreen
       name="reconciliation"
       section="bills"
-      subtitle={filter.periodMonth ? formatMonth(filter.periodMonth) : t('common.allMonths')}
-      actions={[
-        { icon: 'calendar', label: t('common.chooseMonth'), onPress: () => openDialog('month') },
-        exportAction,
-      ]}
+      subtitle={periodMonth && !isGrouped ? formatMonth(periodMonth) : t('common.allMonths')}
+      actions={isGrouped ? [] : [monthAction, exportAction]}
     >
       <UnderlinedTabs
         options={BILL_KINDS.map((value) => ({ value, label: t(`bills.tabs.${value}`) }))}
-        value={filter.kind}
-        onChange={(kind) => updateFilter({ kind })}
+        value={kind}
+        onChange={(value) => updateFilter({ kind: value })}
       />
-      <BillList
-        query={query}
-        filter={filter}
-        header={
-          <>
-            <UnbilledMonthsNotice onReview={reviewMonth} />
-            <BillFilterControls filter={filter} updateFilter={updateFilter} />
-            {query.data && <BillTotalsCard kind={filter.kind} page={query.data} />}
-          </>
-        }
-        emptyState={{ message: t('bills.emptyMessage') }}
-        renderBill={(bill) => (
-          <BillCard bill={bill}>
-            <PaymentButtons bill={bill} />
-          </BillCard>
-        )}
-      />
-      <ScreenFooter>
-        <WriteButton
-          label={
-            generationMonth === currentMonth
-              ? t('bills.generateThisMonth')
-              : t('bills.generateMonth', { month: generationMonth })
+      {isGrouped ? (
+        <BalanceList kind={kind} statementMonth={selectedMonth} header={toolbar} />
+      ) : (
+        <BillList
+          query={query}
+          filter={filter}
+          header={
+            <>
+              {toolbar}
+              <UnbilledMonthsNotice onReview={reviewMonth} />
+              <BillFilterControls filter={filter} updateFilter={updateFilter} />
+              {query.data && <BillTotalsCard kind={kind} page={query.data} />}
+            </>
           }
-          onPress={() => openDialog('generate')}
+          emptyState={{ message: t('bills.emptyMessage') }}
+          renderBill={(bill) => (
+            <BillCard bill={bill}>
+              <PaymentButtons bill={bill} />
+            </BillCard>
+          )}
         />
+      )}
+      <ScreenFooter>
+        <Columns>
+          <WriteButton
+            variant="outline"
+            label={
+              selectedMonth === currentMonth
+                ? t('bills.generateThisMonth')
+                : t('bills.generateMonth', { month: selectedMonth })
+            }
+            onPress={() => openDialog('generate')}
+          />
+          <CounterpartyButton
+            kind={kind}
+            label={t('balances.transfer.action')}
+            disabled={!isOnline}
+            onPick={(counterpartyId) => openTransfer(kind, counterpartyId)}
+          />
+        </Columns>
       </ScreenFooter>
       <PaymentDialogHost bills={query.data?.items} />
       {dialogName === 'month' && (
         <PeriodFilterSheet filter={filter} updateFilter={updateFilter} onClose={closeDialog} />
       )}
       {dialogName === 'generate' && (
-        <GenerateBillsModal month={generationMonth} onClose={closeDialog} />
+        <GenerateBillsModal month={selectedMonth} onClose={closeDialog} />
       )}
     </TabScreen>
   );

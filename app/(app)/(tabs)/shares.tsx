@@ -9,9 +9,11 @@ import { ShareFormulaLine } from '@/components/bills/ShareFormulaLine';
 import { useBillExport } from '@/components/bills/useBillExport';
 import { useBillFilter } from '@/components/bills/useBillFilter';
 import { TabScreen } from '@/components/shared/TabScreen';
+import { OwnStatementRow } from '@/components/statements/OwnStatementRow';
 import { useBillList } from '@/hooks/useBills';
 import { useDialog } from '@/hooks/useDialog';
 import type { BillFilter } from '@/services/api/bills';
+import { getPreviousMonth } from '@/utils/companyTime';
 import { formatMonth } from '@/utils/format';
 
 export default function MySharesScreen(): ReactNode {
@@ -36,6 +38,7 @@ export default function MySharesScreen(): ReactNode {
         filter={filter}
         header={
           <>
+            <OwnStatementRow month={filter.periodMonth ?? getPreviousMonth()} />
             <BillFilterControls filter={filter} updateFilter={updateFilter} />
             {query.data && <BillTotalsCard kind="partner_share" page={query.data} />}
           </>

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmModal } from '@/components/modals/ConfirmModal';
+import { ReasonModal } from '@/components/modals/ReasonModal';
+import { ScreenFooter } from '@/components/shared/ScreenFooter';
+import { WriteButton } from '@/components/shared/WriteButton';
+import { AppText } from '@/components/ui/AppText';
+import { useHasPermission } from '@/context/CurrentUserContext';
+import { useDialog } from '@/hooks/useDialog';
+import { useCloseMonth, useReopenMonth } from '@/hooks/usePeriods';
+
+interface MonthCloseFooterProps {
+  month: string;
+  isClosed: boolean;
+}
+
+/** The button that closes an open month or reopens a closed one, with its dialog. */
+export function MonthCloseFooter({ month, isClosed }: MonthCloseFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const { dialogName, openDialog, closeDialog } = useDialog<'close' | 'reopen'>();
+  const closeWrite = useCloseMonth(month);
+  const reopenWrite = useReopenMonth(month);
+  const action = isClosed ? 'reopen' : 'close';
+  if (!useHasPermission(`period.${action}`)) return null;
+
+  const modalProps = {
+    title: t(`periods.${action}.action`, { month }),
+    draftKey: `period/${month}/${action}`,
+    submitLabel: t('common.confirm'),
+    successMessage: t(`periods.${action}.success`, { month }),
+    onClose: closeDialog,
+  };
+  const effect = <AppText>{t(`periods.${action}.effect`)}</AppText>;
+  return (
+    <ScreenFooter>
+      <WriteButton
+        variant={isClosed ? 'danger' : 'primary'}
+        label={modalProps.title}
+        onPress={() => openDialog(action)}
+      />
+      {dialogName === 'close' && (
+        <ConfirmModal {...modalProps} write={closeWrite}>
+          {effect}
+        </ConfirmModal>
+      )}
+      {dialogName === 'reopen' && (
+        <ReasonModal {...modalProps} write={reopenWrite}>
+          {effect}
+        </ReasonModal>
+      )}
+    </ScreenFooter>
+  );
+}
