@@ -1,4 +1,5 @@
-import { en, zh } from '@/constants/translations/resources';
+import en from '@/constants/translations/en.json';
+import zh from '@/constants/translations/zh.json';
 import openApiDocument from '../backend/openapi.json';
 
 /** Maps each dotted key to its text. Chinese has no singular, so `_one` forms are left out. */

@@ -4,7 +4,8 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { usePreferences } from '@/state/preferences';
 import { formatDate, formatMoney, formatMonth } from '@/utils/format';
-import { en, zh } from './resources';
+import en from './en.json';
+import zh from './zh.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
