@@ -1,5 +1,4 @@
 import {
-  infiniteQueryOptions,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -52,17 +51,31 @@ export function useRecordQuery<Result>(
   return useQuery({ ...options, subscribed });
 }
 
+interface PagedOptions<Result> {
+  queryKey: QueryKey;
+  queryFn: (context: { pageParam: string | null }) => Promise<Result>;
+  initialPageParam: string | null;
+  getNextPageParam: (page: Result) => string | null;
+}
+
+export function buildPagedOptions<Result extends Page>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | undefined) => Promise<Result>,
+): PagedOptions<Result> {
+  return {
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
 export function usePagedQuery<Result extends Page>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Result>,
 ): PagedQuery<Result> {
   const queryClient = useQueryClient();
-  const options = infiniteQueryOptions({
-    queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  const options = buildPagedOptions(queryKey, fetchPage);
   const subscribed = useSubscription(() => queryClient.infiniteQuery(options));
   return useInfiniteQuery({ ...options, select: mergePages<Result>, subscribed });
 }

@@ -15,7 +15,7 @@ import { useSubmission, type Submission } from './useSubmission';
 import type { Write } from './useWrite';
 
 /** The record was changed by another user, or by this draft's earlier attempt. */
-const CONFLICT_CODES: ErrorCode[] = ['stale_record', 'idempotency_key_reused'];
+const CONFLICT_CODES: ErrorCode[] = ['stale_record', 'statement_changed', 'idempotency_key_reused'];
 
 interface SubmitFormOptions<Input, Output, Result> {
   /** Names the form and its record in storage, such as `client/<id>`. Never rename a released key. */

@@ -1,6 +1,6 @@
-import { pino } from 'pino';
 import { loadEnvironment, parseConfig } from '../src/config.ts';
 import { systemClock, type Dependencies } from '../src/context.ts';
+import { createLogger } from '../src/logger.ts';
 import { getDatabaseUrl } from './databases.ts';
 import { terminalMailer } from './terminalMailer.ts';
 
@@ -23,6 +23,6 @@ export function createDevDependencies(): Dependencies {
     config,
     clock: systemClock,
     mailer: terminalMailer,
-    logger: pino({ level: config.logLevel }),
+    logger: createLogger(config.logLevel),
   };
 }

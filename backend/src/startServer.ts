@@ -12,6 +12,8 @@ import { startJobRunner } from './jobs/runner.ts';
 import { OperatorError } from './operatorError.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** Node's default of five minutes would cut off a slow photo upload that is making progress. */
+const REQUEST_RECEIVE_TIMEOUT_MS = 60 * 60_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
 
 async function prepareUploadDirectory({ uploadDirectory }: Config): Promise<void> {
@@ -27,6 +29,7 @@ async function prepareUploadDirectory({ uploadDirectory }: Config): Promise<void
 
 async function openHttpServer(app: Express, { host, port }: Config): Promise<Server> {
   const server = app.listen(port, host);
+  server.requestTimeout = REQUEST_RECEIVE_TIMEOUT_MS;
   try {
     await once(server, 'listening');
     return server;

@@ -1,9 +1,9 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { LAST_STAGE } from '@domain/stages';
+import { buildPagedOptions } from '@/hooks/useQueries';
 import { getStoreKey, getTimelineKey, useStoreList } from '@/hooks/useStores';
 import { listTimeline, type Store } from '@/services/api/stores';
-import type { ResultOf } from '@/services/api/types';
 
 const MAX_PREFETCHED_STORE_COUNT = 200;
 
@@ -16,12 +16,9 @@ function cacheStore(queryClient: QueryClient, store: Store): void {
 }
 
 function fetchTimeline(queryClient: QueryClient, storeId: string): Promise<unknown> {
-  return queryClient.infiniteQuery({
-    queryKey: getTimelineKey(storeId),
-    queryFn: ({ pageParam }) => listTimeline(storeId, { cursor: pageParam ?? undefined }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page: ResultOf<'listTimeline'>) => page.nextCursor,
-  });
+  return queryClient.infiniteQuery(
+    buildPagedOptions(getTimelineKey(storeId), (cursor) => listTimeline(storeId, { cursor })),
+  );
 }
 
 /**

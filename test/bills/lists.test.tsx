@@ -78,9 +78,9 @@ describe('/bills/list', () => {
   it('sends its valid params as the filter', async () => {
     const api = signInWithBills('finance');
 
-    await renderApp('/bills/list?kind=payable&dueDate=2026-03-31&paidMonth=March&other=1');
+    await renderApp('/bills/list?kind=payable&dueDateTo=2026-03-31&paidMonth=March&other=1');
 
-    expect(getLastQuery(api, 'GET /bills')).toEqual({ kind: 'payable', dueDate: '2026-03-31' });
+    expect(getLastQuery(api, 'GET /bills')).toEqual({ kind: 'payable', dueDateTo: '2026-03-31' });
   });
 
   it("switches from a month's payments to that period's bills", async () => {

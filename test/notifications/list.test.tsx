@@ -75,7 +75,7 @@ describe('pressing a notification', () => {
 
   it('opens the bill list of a summary with its filters', async () => {
     const { api, addNotification } = signInWithNotifications();
-    const targetParams = { kind: 'payable', status: 'overdue', dueDate: '2026-03-31' };
+    const targetParams = { kind: 'payable', status: 'overdue', dueDateTo: '2026-03-31' };
     addNotification({ targetType: 'bill_list', targetParams });
     await renderApp('/notifications');
 

@@ -40,6 +40,9 @@ export default function FilteredBillsScreen(): ReactNode {
   const query = useBillList(filter);
   const exportAction = useBillExport(filter);
   const month = filter.paidMonth ?? filter.periodMonth;
+  const dueDates = [...new Set([filter.dueDateFrom, filter.dueDateTo])].filter(
+    (date) => date !== undefined,
+  );
 
   return (
     <Screen
@@ -47,7 +50,7 @@ export default function FilteredBillsScreen(): ReactNode {
       title={filter.kind ? t(`bills.tabs.${filter.kind}`) : t('common.tabs.bills')}
       subtitle={joinDetails(
         month && formatMonth(month),
-        filter.dueDate && t('bills.dueOn', { date: formatDate(filter.dueDate) }),
+        dueDates.length > 0 && t('bills.dueOn', { date: dueDates.map(formatDate).join(' – ') }),
         filter.search,
       )}
       actions={[exportAction]}

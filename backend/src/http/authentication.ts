@@ -14,8 +14,9 @@ export function getBearerToken(request: Request): string {
 export async function authenticateRequest(
   context: ServiceContext,
   request: Request,
+  { isPolled }: { isPolled?: boolean },
 ): Promise<UserContext> {
-  const user = await resumeSession(context, getBearerToken(request));
+  const user = await resumeSession(context, getBearerToken(request), !isPolled);
   if (!user) {
     throw new ProblemError(
       401,

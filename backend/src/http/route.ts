@@ -31,6 +31,8 @@ interface RouteDefinition<Params, Query, Body, Result, Loaded> extends RouteCont
   permission: Permission;
   /** Accepts an `Idempotency-Key` header. */
   idempotent?: boolean;
+  /** The app calls it in the background, so it does not keep an idle session alive. */
+  isPolled?: boolean;
   /** Returns the record that the path names, locked on a write, or throws `NotFoundError`. */
   load?(context: UserContext, params: Params): Promise<Loaded>;
   handle(
@@ -142,7 +144,11 @@ export function defineRoute<
   return {
     ...definition,
     async execute(dependencies, request, response): Promise<void> {
-      const context = await authenticateRequest(createServiceContext(dependencies), request);
+      const context = await authenticateRequest(
+        createServiceContext(dependencies),
+        request,
+        definition,
+      );
       assertPermission(context.user, definition.permission);
       await readBody(definition, request, response);
       const pendingResult =

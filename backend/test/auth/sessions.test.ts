@@ -25,6 +25,15 @@ it('expires a token in regular use after 90 days', async () => {
   expect(statuses).toEqual([...Array(8).fill(200), 401]);
 });
 
+it('does not count polling for notifications as activity', async () => {
+  const user = await createUser('finance');
+  clock.advanceTime({ days: 13 });
+
+  await requestAs(user).get('/notifications').expect(200);
+
+  expect(await getStatusAfterDays(user, 1)).toBe(401);
+});
+
 it('revokes the token on sign-out', async () => {
   const user = await createUser('finance');
 

@@ -42,11 +42,14 @@ describe('status', () => {
 });
 
 describe('filters', () => {
-  it('matches dueDate exactly', async () => {
+  it('includes both ends of a due date range', async () => {
+    await createBill({ dueDate: '2026-03-30' });
     await createBill({ dueDate: '2026-04-01' });
     const bill = await createBill({ dueDate: '2026-03-31' });
 
-    expect(await listBillIds({ dueDate: '2026-03-31' })).toEqual([bill.id]);
+    expect(await listBillIds({ dueDateFrom: '2026-03-31', dueDateTo: '2026-03-31' })).toEqual([
+      bill.id,
+    ]);
   });
 
   it('lists payables and partner shares as expense', async () => {

@@ -32,6 +32,15 @@ describe('editing a contract with bills', () => {
     expect(response.body.errors).toEqual([{ field, code }]);
   });
 
+  it('rejects an extension into a month that has a manual bill', async () => {
+    const contract = await createBilledContract('2026-01');
+    await createBill({ contractId: contract.id, periodMonth: '2027-01' });
+
+    const response = await patchContract(contract, { endDate: '2027-06-30' });
+
+    expect(response.body.code).toBe('manual_bill_in_extension');
+  });
+
   it('accepts unchanged values of the locked fields and the amounts', async () => {
     const contract = await createBilledContract('2026-01');
 

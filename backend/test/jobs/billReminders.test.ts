@@ -154,7 +154,12 @@ describe('summaries', () => {
     expect(await writeAndListReminders()).toMatchObject([
       {
         body: '¥110,000.00 outstanding · Due 12 Mar 2026 – 14 Mar 2026',
-        targetParams: { kind: 'receivable', status: 'overdue', periodMonth: '2026-03' },
+        targetParams: {
+          kind: 'receivable',
+          status: 'overdue',
+          dueDateFrom: '2026-03-12',
+          dueDateTo: '2026-03-14',
+        },
       },
     ]);
   });

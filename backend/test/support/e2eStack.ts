@@ -6,7 +6,6 @@ import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import express from 'express';
-import { pino } from 'pino';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/databases.ts';
 import { previewCors } from '../../dev/previewCors.ts';
 import { createTestLogins } from '../../dev/testLogins.ts';
@@ -16,6 +15,7 @@ import { createServiceContext, systemClock } from '../../src/context.ts';
 import { connectDatabase } from '../../src/db/connection.ts';
 import { migrateDatabase } from '../../src/db/migrator.ts';
 import { createSmtpMailer } from '../../src/mailer.ts';
+import { createLogger } from '../../src/logger.ts';
 import { startSmtpServer } from './smtpServer.ts';
 
 async function listenOnLoopback(app) {
@@ -38,7 +38,7 @@ const dependencies = {
   config,
   clock: systemClock,
   mailer: createSmtpMailer(config),
-  logger: pino({ level: 'error' }),
+  logger: createLogger('error'),
 };
 
 await createDatabaseIfMissing(databaseName);

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { pino } from 'pino';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/databases.ts';
@@ -11,6 +10,7 @@ import { createApp } from '../../src/app.ts';
 import { parseConfig } from '../../src/config.ts';
 import { closeDatabase, connectDatabase } from '../../src/db/connection.ts';
 import { queryRows } from '../../src/db/sql.ts';
+import { createLogger } from '../../src/logger.ts';
 import { DEFAULT_NOW, FakeClock, FakeMailer } from './fakes.ts';
 
 const databaseName = `pactbook_test_${randomBytes(6).toString('hex')}`;
@@ -27,7 +27,7 @@ export const dependencies = {
   config,
   clock,
   mailer,
-  logger: pino({ level: process.env.TEST_LOG_LEVEL ?? 'silent' }),
+  logger: createLogger(process.env.TEST_LOG_LEVEL ?? 'silent'),
 };
 
 let server;

@@ -30,10 +30,11 @@ export async function createSession(userId: string, now: Date): Promise<string> 
   return token;
 }
 
-/** Returns the active user who holds `token`, if any, and restarts the session's idle timeout. */
+/** Returns the active user who holds `token`, if any. User activity restarts the idle timeout. */
 export async function resumeSession(
   { now }: ServiceContext,
   token: string,
+  isUserActivity: boolean,
 ): Promise<Actor | undefined> {
   const tokenHash = hashText(token);
   // Raw SQL because every request runs this query.
@@ -49,7 +50,7 @@ export async function resumeSession(
   const { createdAt, expiresAt, ...user } = row;
   const nextExpiresAt = calculateExpiry(createdAt, now);
   // At most one write per minute and session, so that most reads write nothing.
-  if (differenceInMinutes(nextExpiresAt, expiresAt) >= 1) {
+  if (isUserActivity && differenceInMinutes(nextExpiresAt, expiresAt) >= 1) {
     await Session.update({ expiresAt: nextExpiresAt }, { where: { tokenHash } });
   }
   return user;

@@ -83,11 +83,12 @@ export function buildBillSource(
     buildBillScope(user, 'bills'),
     buildBillSearchCondition(user, filter.search),
     filter.cashFlow ? buildInCondition('bills.kind', KINDS_BY_CASH_FLOW[filter.cashFlow]) : 'TRUE',
+    filter.dueDateFrom ? `bills.due_date >= ${escapeValue(filter.dueDateFrom)}` : 'TRUE',
+    filter.dueDateTo ? `bills.due_date <= ${escapeValue(filter.dueDateTo)}` : 'TRUE',
     ...buildEqualityConditions({
       'bills.id': filter.id,
       'bills.kind': filter.kind,
       'bills.period_month': filter.periodMonth,
-      'bills.due_date': filter.dueDate,
       'bills.contract_id': filter.contractId,
       'bills.client_id': filter.clientId,
       'bills.partner_id': filter.partnerId,

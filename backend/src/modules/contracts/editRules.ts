@@ -1,4 +1,5 @@
 // Rules on editing a contract that has bills. They run no query.
+import { listBillingCycles } from '../../domain/billingSchedule.ts';
 import { getMonthOfDate } from '../../domain/calendar.ts';
 import type { BillKind } from '../../domain/enums.ts';
 import { listScheduledBills, type BillableContract } from '../../domain/scheduledBills.ts';
@@ -23,6 +24,7 @@ interface ExistingBill {
   kind: BillKind;
   periodMonth: string;
   voided: boolean;
+  generationId: string | null;
 }
 
 /** Any bill, even a voided one, locks all but the partner, which a non-voided share bill locks. */
@@ -51,6 +53,27 @@ function assertBilledThrough(month: string, terms: Terms, bills: ExistingBill[])
   }
 }
 
+/** Generation skips a month that has a bill made by hand, so a new cycle there would go unbilled. */
+function assertNoManualBillInNewCycles(
+  oldTerms: Terms,
+  newTerms: Terms,
+  bills: ExistingBill[],
+): void {
+  const newMonths = listBillingCycles(newTerms)
+    .filter(({ startDate }) => startDate >= oldTerms.endDate)
+    .map(({ periodMonth }) => periodMonth);
+  const manualBill = bills.find(
+    (bill) => !bill.generationId && !bill.voided && newMonths.includes(bill.periodMonth),
+  );
+  if (manualBill) {
+    throw new BusinessRuleError(
+      'manual_bill_in_extension',
+      `endDate ${newTerms.endDate} adds a cycle in ${manualBill.periodMonth}, which has a manual bill`,
+      { field: 'endDate', params: { month: manualBill.periodMonth } },
+    );
+  }
+}
+
 export function assertBillsAllowEdit(
   oldTerms: Terms,
   newTerms: Terms,
@@ -73,6 +96,7 @@ export function assertBillsAllowEdit(
       { field: 'endDate' },
     );
   }
+  assertNoManualBillInNewCycles(oldTerms, newTerms, bills);
   if (hasPriceChange(oldTerms, newTerms)) {
     assertBilledThrough(getMonthOfDate(today), newTerms, bills);
   }

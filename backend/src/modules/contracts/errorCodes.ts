@@ -18,6 +18,7 @@ export const CONTRACT_ERROR_CODES = [
   'locked_by_share_bills',
   'locked_by_renewal',
   'end_date_shortened',
+  'manual_bill_in_extension',
   'end_after_term',
   'unbilled_cycle',
   'contract_not_renewable',

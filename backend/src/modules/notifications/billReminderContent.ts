@@ -23,8 +23,6 @@ export interface ReminderGroup {
   balanceCents: number;
   firstDueDate: string;
   lastDueDate: string;
-  /** Null if the bills belong to several periods. */
-  periodMonth: string | null;
 }
 
 const KIND_NAMES = {
@@ -51,10 +49,12 @@ function formatDueDates({ firstDueDate, lastDueDate }: ReminderGroup, language: 
 
 /** Returns a query of `GET /bills` that contains every bill of `group`. */
 function buildBillListQuery(group: ReminderGroup): Record<string, string> {
-  const query: Record<string, string> = { kind: group.kind };
+  const query: Record<string, string> = {
+    kind: group.kind,
+    dueDateFrom: group.firstDueDate,
+    dueDateTo: group.lastDueDate,
+  };
   if (group.type === 'overdue') query.status = 'overdue';
-  if (group.firstDueDate === group.lastDueDate) query.dueDate = group.firstDueDate;
-  else if (group.periodMonth) query.periodMonth = group.periodMonth;
   return query;
 }
 

@@ -41,7 +41,6 @@ function claimReminders(today: string): Promise<ClaimedGroup[]> {
      )
      SELECT type, kind, count(*) AS "billCount", sum(balance_cents)::bigint AS "balanceCents",
        min(due_date) AS "firstDueDate", max(due_date) AS "lastDueDate",
-       CASE WHEN min(period_month) = max(period_month) THEN min(period_month) END AS "periodMonth",
        CASE WHEN count(*) <= $maxIndividualCount THEN array_agg(bill_id) END AS "billIds"
      FROM claimed JOIN bills ON bills.id = claimed.bill_id
      GROUP BY type, kind

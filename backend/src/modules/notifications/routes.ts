@@ -17,6 +17,7 @@ export const notificationRoutes = [
     operationId: 'listNotifications',
     summary: "List the signed-in user's notifications, newest first",
     permission: 'account.use',
+    isPolled: true,
     query: listNotificationsQuerySchema,
     response: notificationPageSchema,
     handle: ({ user }, { query }) => listNotifications(user, query),
