@@ -43,8 +43,9 @@ test('opens the branch of a contract number that is searched for', async ({
 test('pages the stores of a client that has 500', async ({ openApp, connectApi }) => {
   const api = await connectApi('business');
   const client = await createClient(api);
-  for (let number = 1; number <= 500; number += 1)
+  for (let number = 1; number <= 500; number += 1) {
     await createStore(api, { clientId: client.id, name: `Store ${number}` });
+  }
   const page = await openApp('business');
   await pressButton(page, 'Expand Sample Foods');
 

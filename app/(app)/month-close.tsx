@@ -26,8 +26,9 @@ export default function MonthCloseScreen(): ReactNode {
   const { dialogName, openDialog, closeDialog } = useDialog<'month'>();
   const periodsQuery = usePeriods();
   const checklistQuery = useCloseChecklist(month);
-  if (!periodsQuery.data)
+  if (!periodsQuery.data) {
     return <PlaceholderScreen section="bills" title={t('periods.title')} query={periodsQuery} />;
+  }
 
   const { closedThroughMonth } = periodsQuery.data;
   const isClosed = closedThroughMonth !== null && month <= closedThroughMonth;

@@ -27,8 +27,9 @@ export default function StatementScreen(): ReactNode {
   const statement = query.data;
   const fileTitle = `${t('statements.statement')} ${month} ${statement?.counterpartyName}`;
   const exportAction = useCsvExport(fileTitle, () => exportStatement(statementQuery));
-  if (!statement)
+  if (!statement) {
     return <PlaceholderScreen section="bills" title={t('statements.statement')} query={query} />;
+  }
 
   return (
     <Screen

@@ -35,8 +35,9 @@ export function allocateTransfer(
     if (text !== undefined) allocateCents(bill, parseAdjustment(bill, text) ?? 0);
   }
   for (const bill of bills) {
-    if (!centsByBillId.has(bill.id))
+    if (!centsByBillId.has(bill.id)) {
       allocateCents(bill, Math.min(bill.balanceCents, Math.max(unallocatedCents, 0)));
+    }
   }
   return { centsByBillId, unallocatedCents };
 }

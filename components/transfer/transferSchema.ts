@@ -44,14 +44,17 @@ function findAllocationError(
     (bill) =>
       bill.id in adjustments && parseAdjustment(bill, adjustments[bill.id] ?? '') === undefined,
   );
-  if (invalidBill)
+  if (invalidBill) {
     return t('balances.transfer.invalidBill', { bill: describeUnpaidBill(invalidBill) });
+  }
 
   const { unallocatedCents } = allocateTransfer(bills, amountCents, adjustments);
-  if (unallocatedCents > 0)
+  if (unallocatedCents > 0) {
     return t('balances.transfer.underAllocated', { differenceCents: unallocatedCents });
-  if (unallocatedCents < 0)
+  }
+  if (unallocatedCents < 0) {
     return t('balances.transfer.overAllocated', { differenceCents: -unallocatedCents });
+  }
   return undefined;
 }
 
@@ -63,8 +66,9 @@ export function createTransferSchema(
     fieldsSchema,
     z.transform((fields, context) => {
       const message = findAllocationError(unpaidBills, fields);
-      if (message)
+      if (message) {
         context.issues.push({ code: 'custom', input: fields, path: ['amountCents'], message });
+      }
 
       const { bills } = unpaidBills;
       const { centsByBillId } = allocateTransfer(bills, fields.amountCents, fields.adjustments);

@@ -62,3 +62,11 @@ it("hides another partner's store from a partner whose contract is for that stor
 
   expect(listOccurrences(responses, listIdentifiers(otherTeam))).toEqual([]);
 });
+
+it("does not reveal another partner's parent contract through the canBeParent filter", async () => {
+  await updateContractRow(ownTeam, { parentId: otherTeam.contract.id });
+
+  const response = await requestAs(ownTeam.users.partner).get('/contracts?canBeParent=true');
+
+  expect(response.body.items).toMatchObject([{ id: ownTeam.contract.id }]);
+});

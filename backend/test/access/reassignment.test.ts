@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { listBills } from '../support/billing.ts';
+import { getBill, listBills, postBillAction, voidPayment } from '../support/billing.ts';
 import { createUser } from '../support/factories.ts';
 import { getNotificationPage } from '../support/notifications.ts';
 import { requestAs, setUpTestServer } from '../support/server.ts';
@@ -135,4 +135,21 @@ it('hides the notifications about other partners from a finance user who becomes
   });
 
   expect(await getNotificationPage(user)).toMatchObject({ items: [], unreadCount: 0 });
+});
+
+it('hides a contract from its former partner, who has only a voided share bill of it', async () => {
+  const { admin } = company;
+  const { bill, contract, users } = oldTeam;
+  await voidPayment(admin, bill.payments[0]).expect(200);
+  await postBillAction(admin, await getBill(admin, bill), 'void', {
+    reason: 'Wrong partner',
+  }).expect(200);
+  await patchRecord(admin, `/contracts/${contract.id}`, {
+    partnerId: newTeam.partner.id,
+    number: 'Bravo-002',
+  });
+
+  const responses = await readAllRoutes(users.partner, oldTeam);
+
+  expect(listOccurrences(responses, [contract.id, 'Bravo-002'])).toEqual([]);
 });

@@ -49,15 +49,13 @@ export const OPERATIONS = {
   },
   createManualBill: async (user, { index, month, date, pct }) => {
     const contractId = (await pickRow(Contract, index)).id;
-    return requestAs(user)
-      .post('/bills')
-      .send({
-        contractId,
-        kind: 'receivable',
-        periodMonth: month,
-        amountCents: pct,
-        dueDate: date,
-      });
+    return requestAs(user).post('/bills').send({
+      contractId,
+      kind: 'receivable',
+      periodMonth: month,
+      amountCents: pct,
+      dueDate: date,
+    });
   },
   repriceContract: async (user, { index, pct }) => {
     const { id, updatedAt } = await pickRow(Contract, index);

@@ -4,7 +4,7 @@ import { buildEqualityConditions } from '../../db/sql.ts';
 import { BILL_KINDS, type Language } from '../../domain/enums.ts';
 import { idField } from '../../http/fields.ts';
 import { assertPermission, BusinessRuleError, NotFoundError } from '../../http/problems.ts';
-import { buildBillScope } from '../bills/scope.ts';
+import { buildLedgerScope } from '../bills/scope.ts';
 import { findClient } from '../clients/queries.ts';
 import { findPartner } from '../partners/queries.ts';
 
@@ -40,8 +40,9 @@ export async function findCounterparty(
   const { kind } = query;
   if (kind === 'partner_share') {
     const partnerId = requireId('partnerId', query.partnerId ?? user.partnerId);
-    if (user.partnerId && partnerId !== user.partnerId)
+    if (user.partnerId && partnerId !== user.partnerId) {
       throw new NotFoundError('Partner', partnerId);
+    }
     return { kind, partnerId, name: (await findPartner(partnerId)).name };
   }
 
@@ -62,5 +63,5 @@ export function buildCounterpartyCondition(
     [`${table}.client_id`]: counterparty.clientId,
     [`${table}.partner_id`]: counterparty.partnerId,
   });
-  return [buildBillScope(user, table), ...conditions].join(' AND ');
+  return [buildLedgerScope(user, table), ...conditions].join(' AND ');
 }

@@ -27,11 +27,12 @@ async function lockAllocatedBills(
   return allocations.map(({ billId, amountCents, updatedAt }, index) => {
     const field = `allocations.${index}`;
     const bill = billsById.get(billId);
-    if (!bill)
+    if (!bill) {
       throw new BusinessRuleError('unknown_reference', `billId ${billId} does not exist`, {
         field,
         params: { billId },
       });
+    }
     assertCurrentVersion(bill, updatedAt);
     return { bill, amountCents, field };
   });

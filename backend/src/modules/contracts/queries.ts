@@ -123,7 +123,7 @@ export async function listContracts(
         ['"Contract".number_key', 'client.name_key', 'store.name_key'],
         query.search,
       ),
-      query.canBeParent ? `"Contract".parent_id IS NULL AND "Contract".status <> 'voided'` : 'TRUE',
+      query.canBeParent ? `parent.id IS NULL AND "Contract".status <> 'voided'` : 'TRUE',
       query.expiring ? buildExpiringCondition(today, user) : 'TRUE',
     ],
     { status: query.status, clientId: query.clientId, '$store.id$': query.storeId },
