@@ -36,12 +36,11 @@ const billSchema = z.object({
 /** The route's params prefill the form, for replacing a voided bill. */
 export default function NewBillScreen(): ReactNode {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ contractNumber?: string }>();
+  const params = useLocalSearchParams<{ contractNumber?: string; dueDate?: string }>();
   const {
     contractId,
     kind = 'receivable',
     periodMonth = getCurrentMonth(),
-    dueDate = getLastDayOfMonth(periodMonth),
   } = parseBillFilter(params);
   const form = useSubmitForm({
     draftKey: contractId ? `bill/new/${contractId}/${kind}/${periodMonth}` : 'bill/new',
@@ -51,7 +50,7 @@ export default function NewBillScreen(): ReactNode {
       kind,
       periodMonth,
       amountCents: '',
-      dueDate,
+      dueDate: dateField.safeParse(params.dueDate ?? '').data ?? getLastDayOfMonth(periodMonth),
     },
     write: useCreateBill(),
     successMessage: t('bills.created'),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { Bill } from '../../src/db/models/Bill.ts';
 import { Notification } from '../../src/db/models/Notification.ts';
@@ -171,7 +172,7 @@ describe('the kept bills of an early end', () => {
   });
 
   it('exclude a bill whose cycle an extension restored', async () => {
-    const { contract } = await createContractWithBill({ paidCents: 1 });
+    const { contract } = await createContractWithBill({ paidCents: 1, generationId: randomUUID() });
     const endedContract = (await postEnd(contract)).body;
 
     expect((await patchContract(endedContract, { endDate: '2026-04-30' })).body.keptBills).toEqual(
