@@ -36,7 +36,7 @@ export function listNotificationEvents(today: string): TimelineEvent[] {
     createUserEvent(addDaysToDate(today, -1), 'admin', (context) =>
       sendSystemMessage(context, {
         title: '月结提醒',
-        body: '请财务尽快登记回款，并请各合作伙伴在结账前确认对账单。',
+        body: '请财务尽快登记回款，并请各合作方在结账前确认对账单。',
       }),
     ),
   ];

@@ -1,15 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createClient, createStore, createUser } from '../support/factories.ts';
+import { CLIENT_BODY } from '../support/processRequests.ts';
 import { requestAs, setUpTestServer } from '../support/server.ts';
 
 setUpTestServer();
-
-const CLIENT_BODY = {
-  name: 'Sample Foods',
-  contactName: 'Li Ming',
-  contactPhone: '13800000000',
-  address: '18 Lake Road',
-};
 
 describe('POST /clients', () => {
   it('creates a prospect owned by its creator', async () => {

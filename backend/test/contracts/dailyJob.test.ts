@@ -1,23 +1,22 @@
 import { describe, expect, it } from 'vitest';
-import { createServiceContext } from '../../src/context.ts';
 import { AuditEvent } from '../../src/db/models/AuditEvent.ts';
 import { Contract } from '../../src/db/models/Contract.ts';
 import { Notification } from '../../src/db/models/Notification.ts';
-import { runInTransaction } from '../../src/db/transaction.ts';
 import { endExpiredContracts } from '../../src/modules/contracts/expiry.ts';
 import { writeRenewalReminders } from '../../src/modules/contracts/renewalReminders.ts';
 import { createClient, createContract, createUser } from '../support/factories.ts';
-import { clock, dependencies, setUpTestServer } from '../support/server.ts';
+import { clock, setUpTestServer } from '../support/server.ts';
+import { runJob } from '../support/transactions.ts';
 
 setUpTestServer();
 
-function runTask(task, timestamp) {
+function runJobAt(job, timestamp) {
   clock.setNow(timestamp);
-  return runInTransaction(() => task(createServiceContext(dependencies)));
+  return runJob(job);
 }
 
 function runReminders(date) {
-  return runTask(writeRenewalReminders, `${date}T01:00:00Z`);
+  return runJobAt(writeRenewalReminders, `${date}T01:00:00Z`);
 }
 
 describe('endExpiredContracts', () => {
@@ -29,7 +28,7 @@ describe('endExpiredContracts', () => {
   ])('a 2026 contract that is %s is at %s %s', async (status, timestamp, expectedStatus) => {
     const { id } = await createContract({ status });
 
-    await runTask(endExpiredContracts, timestamp);
+    await runJobAt(endExpiredContracts, timestamp);
 
     expect(await Contract.findByPk(id)).toMatchObject({ status: expectedStatus });
   });
@@ -37,7 +36,7 @@ describe('endExpiredContracts', () => {
   it('writes one audit event without an actor when two servers run it at once', async () => {
     const { id } = await createContract();
 
-    await Promise.all([1, 2].map(() => runTask(endExpiredContracts, '2027-01-01T01:00:00Z')));
+    await Promise.all([1, 2].map(() => runJobAt(endExpiredContracts, '2027-01-01T01:00:00Z')));
 
     expect(await AuditEvent.findAll({ raw: true })).toMatchObject([
       { recordId: id, actorId: null, newValues: { status: 'ended' } },

@@ -4,13 +4,8 @@ import { Bill } from '../../src/db/models/Bill.ts';
 import { generateBills } from '../../src/modules/bills/generation.ts';
 import { createBill, createClient, createPartner, createStore } from '../support/factories.ts';
 import { setUpTestServer } from '../support/server.ts';
-import {
-  createBilledContract,
-  listBills,
-  patchContract,
-  requestAsRole,
-  sendDuringWrite,
-} from './support.ts';
+import { sendDuringWrite } from '../support/transactions.ts';
+import { createBilledContract, listBillRows, patchContract, requestAsRole } from './support.ts';
 
 setUpTestServer();
 
@@ -113,10 +108,10 @@ describe('changing the amounts in 2026-03', () => {
 
   it('leaves the bills of the current and earlier months unchanged', async () => {
     const contract = await createBilledContract('2026-03');
-    const expectedBills = await listBills();
+    const expectedBills = await listBillRows();
 
     expect((await patchContract(contract, NEW_FEE)).status).toBe(200);
-    expect(await listBills()).toEqual(expectedBills);
+    expect(await listBillRows()).toEqual(expectedBills);
   });
 
   it('reprices the bills generated ahead, with their share basis and due date', async () => {
@@ -124,7 +119,7 @@ describe('changing the amounts in 2026-03', () => {
 
     await patchContract(await createBilledContract('2026-04'), { ...amounts, paymentTermDays: 10 });
 
-    expect(await listBills({ periodMonth: '2026-04' })).toMatchObject([
+    expect(await listBillRows({ periodMonth: '2026-04' })).toMatchObject([
       { kind: 'partner_share', amountCents: 166_501, dueDate: '2026-05-10', shareBasis: amounts },
       { kind: 'payable', amountCents: 700_000, dueDate: '2026-05-10' },
       { kind: 'receivable', amountCents: 1_200_002, dueDate: '2026-05-10' },
@@ -152,7 +147,7 @@ describe('changing the amounts in 2026-03', () => {
     await Bill.update(values, { where });
 
     expect((await patchContract(contract, NEW_FEE)).status).toBe(200);
-    expect(await listBills(where)).toMatchObject([{ amountCents: 1_000_000 }]);
+    expect(await listBillRows(where)).toMatchObject([{ amountCents: 1_000_000 }]);
   });
 
   it('keeps the amount of a bill that was created by hand', async () => {
@@ -164,12 +159,12 @@ describe('changing the amounts in 2026-03', () => {
     });
 
     expect((await patchContract(contract, NEW_FEE)).status).toBe(200);
-    expect(await listBills({ id })).toMatchObject([{ amountCents: 500 }]);
+    expect(await listBillRows({ id })).toMatchObject([{ amountCents: 500 }]);
   });
 
   it('makes a settlement of the old amount stale', async () => {
     const contract = await createBilledContract('2026-04');
-    const [bill] = await listBills({ periodMonth: '2026-04', kind: 'receivable' });
+    const [bill] = await listBillRows({ periodMonth: '2026-04', kind: 'receivable' });
     await patchContract(contract, NEW_FEE);
 
     const response = await (
@@ -189,7 +184,7 @@ describe('changing the amounts in 2026-03', () => {
       () => patchContract(contract, NEW_FEE),
     );
 
-    expect(await listBills({ periodMonth: '2026-04', kind: 'receivable' })).toMatchObject([
+    expect(await listBillRows({ periodMonth: '2026-04', kind: 'receivable' })).toMatchObject([
       { amountCents: 1_200_002 },
     ]);
   });

@@ -6,19 +6,19 @@ import { generateBills } from '../../src/modules/bills/generation.ts';
 import { endContract } from '../../src/modules/contracts/ending.ts';
 import { lockContract } from '../../src/modules/contracts/queries.ts';
 import { recordPayments } from '../../src/modules/payments/ledger.ts';
+import { insertClosedPeriod } from '../support/billing.ts';
 import { createBill, createContract, createUser } from '../support/factories.ts';
 import { setUpTestServer } from '../support/server.ts';
+import { sendDuringWrite } from '../support/transactions.ts';
 import {
-  closeMonth,
   createBilledContract,
   createChild,
   getContract,
-  listBills,
+  listBillRows,
   patchContract,
   postEnd,
   postVoid,
   requestAsRole,
-  sendDuringWrite,
 } from './support.ts';
 
 setUpTestServer();
@@ -71,8 +71,8 @@ describe('POST /contracts/:id/end on 2026-03-15', () => {
   ])('with the end date %s voids the bills of %j', async (endDate, expectedMonths) => {
     await postEnd(await createBilledContract('2026-04'), { endDate });
 
-    expect(await listBills({ voided: true })).toEqual(
-      await listBills({ periodMonth: expectedMonths }),
+    expect(await listBillRows({ voided: true })).toEqual(
+      await listBillRows({ periodMonth: expectedMonths }),
     );
   });
 
@@ -81,7 +81,7 @@ describe('POST /contracts/:id/end on 2026-03-15', () => {
     await createBill({ contractId: contract.id, periodMonth: '2026-03' });
 
     expect((await postEnd(contract, { endDate: '2026-02-10' })).status).toBe(200);
-    expect(await listBills()).toMatchObject([{ voided: false }]);
+    expect(await listBillRows()).toMatchObject([{ voided: false }]);
   });
 
   it.each([
@@ -115,7 +115,7 @@ describe('POST /contracts/:id/end on 2026-03-15', () => {
       () => postEnd(contract),
     );
 
-    expect(await listBills()).toMatchObject([{ voided: true }, { voided: true }]);
+    expect(await listBillRows()).toMatchObject([{ voided: true }, { voided: true }]);
   });
 });
 
@@ -132,12 +132,12 @@ describe('the kept bills of an early end', () => {
   it('include a bill of a closed month, while later bills are voided', async () => {
     const { contract, bill } = await createContractWithBill({ periodMonth: '2026-02' });
     const laterBill = await createBill({ contractId: contract.id, periodMonth: '2026-03' });
-    await closeMonth('2026-02');
+    await insertClosedPeriod('2026-02');
 
     const response = await postEnd(contract, { endDate: '2026-01-31' });
 
     expect(response.body.keptBills).toMatchObject([{ id: bill.id }]);
-    expect(await listBills({ voided: true })).toMatchObject([{ id: laterBill.id }]);
+    expect(await listBillRows({ voided: true })).toMatchObject([{ id: laterBill.id }]);
   });
 
   it('include a bill that is paid concurrently', async () => {
@@ -186,7 +186,7 @@ describe('POST /contracts/:id/void', () => {
     const contract = await createBilledContract('2026-04');
 
     expect((await postVoid(contract)).body.status).toBe('voided');
-    expect(await listBills({ voided: false })).toEqual([]);
+    expect(await listBillRows({ voided: false })).toEqual([]);
   });
 
   it('skips a bill that is already voided', async () => {
@@ -247,9 +247,9 @@ describe('POST /contracts/:id/void', () => {
 
   it('voids nothing if a bill is in a closed month', async () => {
     const contract = await createBilledContract('2026-03');
-    await closeMonth('2026-01');
+    await insertClosedPeriod('2026-01');
 
     expect((await postVoid(contract)).body.code).toBe('month_closed');
-    expect(await listBills({ voided: true })).toEqual([]);
+    expect(await listBillRows({ voided: true })).toEqual([]);
   });
 });

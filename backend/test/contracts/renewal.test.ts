@@ -34,7 +34,7 @@ describe('getRenewalTerm', () => {
           expect(cycles.map(({ periodMonth }) => periodMonth)).toEqual(expectedMonths);
         },
       ),
-      { numRuns: 1_000 },
+      { seed: 20260315, numRuns: 1_000 },
     );
   });
 });

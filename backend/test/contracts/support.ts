@@ -1,14 +1,9 @@
-import { setTimeout } from 'node:timers/promises';
-import { createServiceContext } from '../../src/context.ts';
 import { Bill } from '../../src/db/models/Bill.ts';
-import { queryRows } from '../../src/db/sql.ts';
-import { runInTransaction } from '../../src/db/transaction.ts';
 import { listMonths } from '../../src/domain/calendar.ts';
 import { generateBills } from '../../src/modules/bills/generation.ts';
 import { createContract, createPartner, createUser } from '../support/factories.ts';
-import { dependencies, requestAs } from '../support/server.ts';
-
-const LOCK_POLL_INTERVAL_MS = 10;
+import { requestAs } from '../support/server.ts';
+import { runJob } from '../support/transactions.ts';
 
 export async function requestAsRole(role) {
   return requestAs(await createUser(role));
@@ -53,35 +48,11 @@ export function createChild(parent, values = {}) {
 export async function createBilledContract(lastMonth, values = {}) {
   const contract = await createContract({ partnerId: (await createPartner()).id, ...values });
   for (const month of listMonths('2026-01', lastMonth)) {
-    await runInTransaction(() => generateBills(createServiceContext(dependencies), month));
+    await runJob((context) => generateBills(context, month));
   }
   return contract;
 }
 
-export function listBills(where = {}) {
+export function listBillRows(where = {}) {
   return Bill.findAll({ where, order: ['periodMonth', 'kind'], raw: true });
-}
-
-export function closeMonth(month) {
-  return queryRows('INSERT INTO closed_periods (month) VALUES ($month)', { month });
-}
-
-async function waitUntilBlocking() {
-  const sql =
-    'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
-  while ((await queryRows(sql)).length === 0) await setTimeout(LOCK_POLL_INTERVAL_MS);
-}
-
-/** Runs `write`, and commits it only once the request of `sendRequest` waits for one of its locks. */
-export async function sendDuringWrite(write, sendRequest) {
-  const context = { ...createServiceContext(dependencies), user: await createUser('admin') };
-  let transaction;
-  await new Promise((resolve, reject) => {
-    transaction = runInTransaction(async () => {
-      resolve(await write(context));
-      await waitUntilBlocking();
-    }).catch(reject);
-  });
-  const [response] = await Promise.all([sendRequest(), transaction]);
-  return response;
 }

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { Client } from '../../src/db/models/Client.ts';
 import { Contract } from '../../src/db/models/Contract.ts';
+import { generateBills } from '../support/billing.ts';
 import { createClient, createContract, createStore, createUser } from '../support/factories.ts';
-import { requestAs, setUpTestServer } from '../support/server.ts';
+import { setUpTestServer } from '../support/server.ts';
 import { importRows, listMessages } from './importRows.ts';
 import { CONTRACT_ROW } from './workbooks.ts';
 
@@ -11,8 +12,7 @@ setUpTestServer();
 const CHILD_ROW = { ...CONTRACT_ROW, 'Contract number': 'HT-001-1', 'Parent contract': 'ht-001' };
 
 async function countGeneratedBills(month) {
-  const financeUser = await createUser('finance');
-  return (await requestAs(financeUser).post(`/bills/generate?month=${month}`)).body.createdCount;
+  return (await generateBills(await createUser('finance'), month)).body.createdCount;
 }
 
 describe('a new contract', () => {

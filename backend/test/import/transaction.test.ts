@@ -7,6 +7,7 @@ import { Notification } from '../../src/db/models/Notification.ts';
 import { Partner } from '../../src/db/models/Partner.ts';
 import { Store } from '../../src/db/models/Store.ts';
 import { queryRows } from '../../src/db/sql.ts';
+import { insertClosedPeriod } from '../support/billing.ts';
 import { createClient, createUser } from '../support/factories.ts';
 import { setUpTestServer } from '../support/server.ts';
 import { importRows } from './importRows.ts';
@@ -100,7 +101,7 @@ it('notifies neither finance of a draft nor an engineer of a store', async () =>
 });
 
 it('refuses a first billing month that is closed', async () => {
-  await queryRows("INSERT INTO closed_periods (month) VALUES ('2026-02')");
+  await insertClosedPeriod('2026-02');
 
   await expect(importRows([ROW], { firstBillingMonth: '2026-02' })).rejects.toThrow('is closed');
 });

@@ -3,8 +3,9 @@ import { Notification } from '../../src/db/models/Notification.ts';
 import { User } from '../../src/db/models/User.ts';
 import { writeBillReminders } from '../../src/modules/notifications/billReminders.ts';
 import { createBill, createClient, createContract, createUser } from '../support/factories.ts';
-import { getNotificationPage, runJob } from '../support/notifications.ts';
+import { getNotificationPage } from '../support/notifications.ts';
 import { clock, requestAs, setUpTestServer } from '../support/server.ts';
+import { runJob } from '../support/transactions.ts';
 
 // The clock starts on 2026-03-15.
 const DUE_SOON = { dueDate: '2026-03-18' };

@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { queryRow, queryRows } from '../../src/db/sql.ts';
 import { deleteExpiredRows } from '../../src/jobs/cleanup.ts';
 import { createUser } from '../support/factories.ts';
-import { runJob } from '../support/notifications.ts';
 import { clock, requestAs, setUpTestServer } from '../support/server.ts';
+import { runJob } from '../support/transactions.ts';
 
 setUpTestServer();
 

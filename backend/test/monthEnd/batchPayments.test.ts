@@ -1,5 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { insertRows } from '../../src/db/bulkInsert.ts';
+import { AuditEvent } from '../../src/db/models/AuditEvent.ts';
+import { Bill } from '../../src/db/models/Bill.ts';
 import { Payment } from '../../src/db/models/Payment.ts';
+import { listMonths } from '../../src/domain/calendar.ts';
 import { getBill, insertClosedPeriod } from '../support/billing.ts';
 import { createBill, createClient, createContract, createUser } from '../support/factories.ts';
 import { getNotificationPage } from '../support/notifications.ts';
@@ -108,6 +113,23 @@ it('rejects a date in a closed month', async () => {
   );
 
   expect(response.body.code).toBe('month_closed');
+});
+
+it('pays and audits 5,000 bills in one request', async () => {
+  const bills = [];
+  for (let index = 0; index < 50; index += 1) {
+    const template = await createBill({ kind: 'payable' });
+    for (const periodMonth of listMonths('2017-01', '2025-04')) {
+      bills.push({ ...template, id: randomUUID(), periodMonth });
+    }
+  }
+  await insertRows(Bill, bills);
+  const allocations = bills.map((bill) => allocateAmount(bill));
+
+  await postBatch(await createUser('finance'), allocations).expect(201);
+
+  expect(await Bill.count({ where: { paidCents: 1_000_000 } })).toBe(5_000);
+  expect(await AuditEvent.count({ where: { action: 'payment_recorded' } })).toBe(5_000);
 });
 
 it('names the limit of 5,000 bills', async () => {

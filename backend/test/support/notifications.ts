@@ -1,8 +1,6 @@
-import { createServiceContext } from '../../src/context.ts';
 import { Notification } from '../../src/db/models/Notification.ts';
-import { runInTransaction } from '../../src/db/transaction.ts';
 import { signIn } from './factories.ts';
-import { clock, dependencies, requestAs } from './server.ts';
+import { clock, requestAs } from './server.ts';
 
 /** By default an unread system message whose text is the same in both languages. */
 export async function createNotification(user, { title = 'Title', body = 'Body', ...values } = {}) {
@@ -20,9 +18,4 @@ export async function createNotification(user, { title = 'Title', body = 'Body',
 export async function getNotificationPage(user, query = {}) {
   const agent = requestAs(await signIn(user));
   return (await agent.get('/notifications').query(query).expect(200)).body;
-}
-
-/** Runs `job` in a transaction at the clock's time, whether or not it has run that day. */
-export function runJob(job) {
-  return runInTransaction(() => job(createServiceContext(dependencies)));
 }
