@@ -4,7 +4,7 @@ import { signInAs } from './renderApp';
 
 const FIRST_NOTIFICATION_TIME = Date.parse('2026-03-01T02:00:00.000Z');
 
-export function buildNotification(values = {}) {
+function buildNotification(values = {}) {
   return {
     id: randomUUID(),
     userId: 'finance-id',

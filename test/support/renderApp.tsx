@@ -14,7 +14,11 @@ function clearMemoryState() {
   onlineManager.setOnline(true);
 }
 
-beforeEach(clearMemoryState);
+beforeEach(() => {
+  // Screens show today's date and omit the current year, so no test may see the real clock.
+  jest.useFakeTimers({ now: new Date('2027-01-15T12:00:00+08:00') });
+  clearMemoryState();
+});
 
 /** Stores a session for a user with `role`, and returns the API that answers that user. */
 export function signInAs(role, profileValues = {}) {
@@ -24,7 +28,7 @@ export function signInAs(role, profileValues = {}) {
   return api;
 }
 
-/** Renders the whole app at `initialUrl` and returns its fake adapters. It turns on fake timers. */
+/** Renders the whole app at `initialUrl` and returns its fake adapters. */
 export async function renderApp(initialUrl = '/', adapters = createFakeAdapters()) {
   renderRouter('app', {
     initialUrl,
