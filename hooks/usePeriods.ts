@@ -19,9 +19,9 @@ export function useCloseChecklist(month: string): UseQueryResult<CloseChecklist>
 }
 
 export function useCloseMonth(month: string): Write<object, void> {
-  return useWrite((_values, idempotencyKey) => closeMonth(month, idempotencyKey));
+  return useWrite(() => closeMonth(month));
 }
 
 export function useReopenMonth(month: string): WriteOf<'reopenMonth'> {
-  return useWrite((body, idempotencyKey) => reopenMonth(month, body, idempotencyKey));
+  return useWrite((body) => reopenMonth(month, body));
 }

@@ -46,6 +46,13 @@ function selectEditedValues(values: FieldValues, defaultValues: FieldValues): Fi
   );
 }
 
+/** Returns the body of the request that got no answer, if the form still holds its `values`. */
+function findUnconfirmedBody(draft: Draft | undefined, values: FieldValues): unknown {
+  if (!draft?.unconfirmedRequest) return undefined;
+  const { formValues, body } = draft.unconfirmedRequest;
+  return Object.keys(selectEditedValues(values, formValues)).length === 0 ? body : undefined;
+}
+
 /**
  * The state of a form that writes to the server. It stores each edit as a draft, sends the draft's
  * idempotency key with every attempt, and after a 409 reloads the record and keeps the edits.
@@ -70,7 +77,12 @@ export function useSubmitForm<Input extends FieldValues, Output, Result>({
 
   const form = useForm<Input, unknown, Output>({
     defaultValues: mergeDraftValues() as DefaultValues<Input>,
-    resolver: standardSchemaResolver(schema),
+    resolver: (values, ...resolverArgs) => {
+      // A retry skips `schema`, which may depend on data that the first attempt has changed.
+      const body = findUnconfirmedBody(readDraft(), values);
+      if (body) return { values: body as Output, errors: {} };
+      return standardSchemaResolver<Input, unknown, Output>(schema)(values, ...resolverArgs);
+    },
   });
 
   const storeEdits = useEffectEvent((values: FieldValues) => {
@@ -98,8 +110,9 @@ export function useSubmitForm<Input extends FieldValues, Output, Result>({
   /** Ends the unconfirmed state. Values that only the attempt held, such as its date, become edits. */
   function resolveAttempt(changes?: Partial<Draft>): void {
     const editedValues = selectEditedValues(form.getValues(), defaultValues);
+    const clearedAttempt = { unconfirmedValues: undefined, unconfirmedRequest: undefined };
     if (Object.keys(editedValues).length === 0) deleteDraft();
-    else updateDraft({ ...changes, editedValues, unconfirmedValues: undefined });
+    else updateDraft({ ...changes, ...clearedAttempt, editedValues });
   }
 
   async function recoverFromConflict(refusal: Problem, attempt: Draft): Promise<void> {
@@ -115,7 +128,11 @@ export function useSubmitForm<Input extends FieldValues, Output, Result>({
 
   async function sendAttempt(values: Output): Promise<Result> {
     const isRetry = readDraft()?.unconfirmedValues !== undefined;
-    const attempt = updateDraft({ unconfirmedValues: form.getValues() });
+    const formValues = form.getValues();
+    const attempt = updateDraft({
+      unconfirmedValues: formValues,
+      unconfirmedRequest: { formValues, body: values },
+    });
     try {
       return await write.send(values, attempt);
     } catch (error) {

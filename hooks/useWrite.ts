@@ -1,4 +1,5 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { ApiError } from '@/services/api/errors';
 import { isAccessRefusal } from '@/services/api/queryClient';
 import type { BodyOf, OperationId, ResultOf } from '@/services/api/types';
 import type { Draft } from '@/state/drafts';
@@ -8,6 +9,11 @@ export interface Write<Values, Result> {
   /** The current version of the record, if the request changes an existing one. */
   updatedAt?: string;
   send: (values: Values, attempt: Pick<Draft, 'idempotencyKey' | 'updatedAt'>) => Promise<Result>;
+}
+
+interface VersionedRecord {
+  id: string;
+  updatedAt: string;
 }
 
 export type WriteOf<Id extends OperationId> = Write<Omit<BodyOf<Id>, 'updatedAt'>, ResultOf<Id>>;
@@ -35,16 +41,31 @@ export function useWrite<Values, Result>(
   };
 }
 
+/**
+ * Only a repeated attempt can answer with a version older than `record`. Its effect may have been
+ * undone since, so reporting success could hide that nothing was written.
+ */
+function assertResultIsCurrent(result: VersionedRecord, record: VersionedRecord): void {
+  if (result.updatedAt >= record.updatedAt) return;
+  throw new ApiError({
+    status: 422,
+    code: 'idempotency_key_reused',
+    title: 'Outdated repeat',
+    detail: `Result version ${result.updatedAt} precedes record version ${record.updatedAt}`,
+  });
+}
+
 /** Like `useWrite`, for a request that changes `record` and so carries its `updatedAt`. */
-export function useRecordWrite<Body extends { updatedAt: string }, Result>(
-  record: { id: string; updatedAt: string },
+export function useRecordWrite<Body extends { updatedAt: string }, Result extends VersionedRecord>(
+  record: VersionedRecord,
   request: (id: string, body: Body, idempotencyKey: string) => Promise<Result>,
   getResultKey?: (result: Result) => QueryKey,
 ): Write<Omit<Body, 'updatedAt'>, Result> {
-  const write = useWrite(
-    (body: Body, idempotencyKey) => request(record.id, body, idempotencyKey),
-    getResultKey,
-  );
+  const write = useWrite(async (body: Body, idempotencyKey) => {
+    const result = await request(record.id, body, idempotencyKey);
+    assertResultIsCurrent(result, record);
+    return result;
+  }, getResultKey);
   return {
     updatedAt: record.updatedAt,
     send: (values, attempt) =>

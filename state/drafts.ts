@@ -8,8 +8,10 @@ const valuesSchema = z.record(z.string(), z.unknown());
 const draftSchema = z.object({
   /** The fields that the user changed. */
   editedValues: valuesSchema,
-  /** Every field of a submission that got no answer, so that a retry repeats it exactly. */
+  /** Every field of a submission that got no answer, with any later edits. */
   unconfirmedValues: z.optional(valuesSchema),
+  /** What that submission sent, and the form values that it was built from. */
+  unconfirmedRequest: z.optional(z.object({ formValues: valuesSchema, body: z.unknown() })),
   idempotencyKey: z.string(),
   /** The version of the record that the edits are based on; unset while a conflict reloads it. */
   updatedAt: z.optional(z.string()),

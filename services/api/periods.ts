@@ -11,18 +11,13 @@ export function getCloseChecklist(month: string): Promise<CloseChecklist> {
   return callApi('get', '/periods/{month}/checklist', { pathParams: { month } });
 }
 
-export function closeMonth(month: string, idempotencyKey: string): Promise<void> {
-  return callApi('post', '/periods/{month}/close', { pathParams: { month }, idempotencyKey });
+// Closing and reopening send no idempotency key. The server refuses a repeat by the month's state,
+// and a key kept from an unanswered attempt would make a later close succeed without any effect.
+
+export function closeMonth(month: string): Promise<void> {
+  return callApi('post', '/periods/{month}/close', { pathParams: { month } });
 }
 
-export function reopenMonth(
-  month: string,
-  body: BodyOf<'reopenMonth'>,
-  idempotencyKey: string,
-): Promise<void> {
-  return callApi('post', '/periods/{month}/reopen', {
-    pathParams: { month },
-    body,
-    idempotencyKey,
-  });
+export function reopenMonth(month: string, body: BodyOf<'reopenMonth'>): Promise<void> {
+  return callApi('post', '/periods/{month}/reopen', { pathParams: { month }, body });
 }

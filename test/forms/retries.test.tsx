@@ -51,6 +51,30 @@ describe('a payment whose response was lost', () => {
     expect(bill.paidCents).toBe(400_000);
   });
 
+  describe('and that was then voided', () => {
+    async function repeatVoidedPayment() {
+      const { api, bill } = await payWithLostResponse();
+      api.changeRecord(bill, { paidCents: 0, balanceCents: 1_000_000, payments: [] });
+      await restartApp();
+      await pressButton('Save');
+      return bill;
+    }
+
+    it('is not reported as recorded when it is sent again', async () => {
+      await repeatVoidedPayment();
+
+      expect(screen.getByRole('status')).toHaveTextContent(/earlier attempt was saved after all/);
+    });
+
+    it('is recorded anew when the user saves after that warning', async () => {
+      const bill = await repeatVoidedPayment();
+
+      await pressButton('Save');
+
+      expect(bill.paidCents).toBe(400_000);
+    });
+  });
+
   it('stays unconfirmed after a refusal that precedes the idempotency check', async () => {
     const { api } = await payWithLostResponse();
     await restartApp();

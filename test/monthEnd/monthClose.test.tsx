@@ -1,0 +1,26 @@
+import { pressButton } from '../support/actions';
+import { renderApp, restartApp, signInAs } from '../support/renderApp';
+
+/** Returns the server's periods after the month was closed. */
+async function closeMonthWithLostResponse() {
+  const api = signInAs('admin');
+  const periods = { closedThroughMonth: null };
+  api.addRoute('GET /periods', () => periods);
+  api.addRoute('POST /periods/:id/close', ({ id }) => {
+    periods.closedThroughMonth = id;
+  });
+  await renderApp('/month-close?month=2026-03&dialog=close');
+  api.dropsNextWriteResponse = true;
+  await pressButton('Confirm');
+  return periods;
+}
+
+it('closes a month again that was reopened after a close whose response was lost', async () => {
+  const periods = await closeMonthWithLostResponse();
+  periods.closedThroughMonth = null;
+  await restartApp();
+
+  await pressButton('Confirm');
+
+  expect(periods.closedThroughMonth).toBe('2026-03');
+});
