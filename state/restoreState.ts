@@ -5,6 +5,14 @@ import { useSession } from './session';
 
 export const PERSISTED_STORES = [useSession, usePreferences, useDrafts, useConnectivity];
 
+let activeRestore: Promise<unknown> | undefined;
+
+/**
+ * The root layout and the background task can call this concurrently. They share one run, because
+ * a second `rehydrate()` makes the first one resolve without having loaded any state.
+ */
 export async function restoreState(): Promise<void> {
-  await Promise.all(PERSISTED_STORES.map(({ persist }) => persist.rehydrate()));
+  activeRestore ??= Promise.all(PERSISTED_STORES.map(({ persist }) => persist.rehydrate()));
+  await activeRestore;
+  activeRestore = undefined;
 }
