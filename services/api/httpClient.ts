@@ -17,10 +17,7 @@ interface RequestOptions<Operation> {
   query?: OperationQuery<Operation>;
   body?: OperationBody<Operation> | FormData;
   idempotencyKey?: string;
-  config?: Pick<
-    AxiosRequestConfig,
-    'timeout' | 'signal' | 'responseType' | 'onUploadProgress' | 'onDownloadProgress'
-  >;
+  config?: Pick<AxiosRequestConfig, 'timeout' | 'signal' | 'onUploadProgress'>;
 }
 
 /** Called by the entry point before the first request. */
@@ -32,13 +29,13 @@ function buildAuthorizationHeaders(token: string | null): Record<string, string>
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-/** Returns what a native image view or downloader needs to fetch `path` as the signed-in user. */
-export function buildAuthorizedSource(
-  path: string,
-  query?: object,
-): { uri: string; headers: Record<string, string> } {
+/** Returns what a native image view needs to fetch `path` as the signed-in user. */
+export function buildAuthorizedSource(path: string): {
+  uri: string;
+  headers: Record<string, string>;
+} {
   return {
-    uri: httpClient.getUri({ url: path, params: query }),
+    uri: httpClient.getUri({ url: path }),
     headers: buildAuthorizationHeaders(useSession.getState().token),
   };
 }
@@ -93,5 +90,10 @@ export async function callApi<
     })
     .catch((error: unknown) => handleFailure(error, token));
   markSynced();
+  // A slow export must not open its share sheet for whoever uses the phone after a sign-out.
+  if (method === 'get' && token !== useSession.getState().token) {
+    const detail = `The session that requested ${path} has ended`;
+    throw new ApiError({ status: 401, code: 'unauthenticated', title: 'Unauthorized', detail });
+  }
   return response.data;
 }

@@ -1,6 +1,6 @@
-import { screen } from 'expo-router/testing-library';
-import { getToday } from '@/utils/companyTime';
-import { pressButton } from '../support/actions';
+import { act, screen } from 'expo-router/testing-library';
+import { signOut } from '@/hooks/useAccount';
+import { advanceTime, pressButton } from '../support/actions';
 import { buildBillPage } from '../support/builders';
 import { FakeProblem } from '../support/FakeApi';
 import { renderApp, signInAs } from '../support/renderApp';
@@ -19,7 +19,7 @@ it('names the file after the list and the date', async () => {
   await pressButton('Export CSV');
 
   expect(fileSharing.sharedFiles).toMatchObject([
-    { fileName: `Client_receivables_2026-03_${getToday()}.csv`, mimeType: 'text/csv' },
+    { fileName: 'Client_receivables_2026-03_2027-01-15.csv', mimeType: 'text/csv' },
   ]);
 });
 
@@ -63,4 +63,15 @@ it('reports a file that cannot be saved', async () => {
   await pressButton('Export CSV');
 
   expect(await screen.findByText(/^The file could not be saved/)).toBeOnTheScreen();
+});
+
+it('shares nothing if the user signs out during the download', async () => {
+  const { api, fileSharing } = await openBillList();
+  api.latencyMs = 5_000;
+  await pressButton('Export CSV');
+
+  await act(async () => signOut());
+  await advanceTime(api.latencyMs);
+
+  expect(fileSharing.sharedFiles).toEqual([]);
 });

@@ -93,7 +93,7 @@ it('raises no alert for a user who signs out during the request', async () => {
   });
   jest.spyOn(pushGateway, 'showMessage');
 
-  await runCheck();
+  await expect(runCheck()).rejects.toThrow('has ended');
 
   expect(pushGateway.showMessage).not.toHaveBeenCalled();
 });
