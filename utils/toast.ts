@@ -1,9 +1,16 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+function showToast(type: 'success' | 'error', message: string, durationMs: number): void {
+  Toast.show({ type, text1: message, visibilityTime: durationMs });
+  // iOS has no live regions, so `aria-live` would leave VoiceOver silent.
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
 export function showSuccessToast(message: string): void {
-  Toast.show({ type: 'success', text1: message, visibilityTime: 2_500 });
+  showToast('success', message, 2_500);
 }
 
 export function showErrorToast(message: string): void {
-  Toast.show({ type: 'error', text1: message, visibilityTime: 5_000 });
+  showToast('error', message, 5_000);
 }

@@ -17,7 +17,7 @@ function ToastCard({ icon, color, message }: ToastCardProps): ReactNode {
   return (
     <Card onPress={() => Toast.hide()} style={styles.card}>
       <Icon name={icon} size={22} color={color} />
-      <AppText role="status" aria-live="polite" variant="label" style={styles.message}>
+      <AppText role="status" variant="label" style={styles.message}>
         {message}
       </AppText>
     </Card>

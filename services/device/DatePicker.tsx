@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactNode } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { toDateString, toLocalDate } from '@domain/calendar';
@@ -16,7 +16,33 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
-export function PhoneDatePicker({
+/** Opens the system dialog once. `<DateTimePicker>` would reset its selection on every render. */
+function AndroidDatePicker({
+  value,
+  minDate,
+  maxDate,
+  onSelect,
+  onClose,
+}: DatePickerProps): ReactNode {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      value: toLocalDate(value),
+      minimumDate: toLocalDate(minDate),
+      maximumDate: toLocalDate(maxDate),
+      onValueChange: (_event, selectedDate) => onSelect(toDateString(selectedDate)),
+      onDismiss: onClose,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
+}
+
+function IosDatePicker({
   title,
   value,
   minDate,
@@ -26,23 +52,12 @@ export function PhoneDatePicker({
 }: DatePickerProps): ReactNode {
   const { t, i18n } = useTranslation();
   const [date, setDate] = useState(toLocalDate(value));
-  const range = { minimumDate: toLocalDate(minDate), maximumDate: toLocalDate(maxDate) };
 
-  // Android's picker is a system dialog; the iOS picker is a view that needs a sheet around it.
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...range}
-        value={date}
-        onValueChange={(_event, selectedDate) => onSelect(toDateString(selectedDate))}
-        onDismiss={onClose}
-      />
-    );
-  }
   return (
     <BottomSheet title={title} onClose={onClose}>
       <DateTimePicker
-        {...range}
+        minimumDate={toLocalDate(minDate)}
+        maximumDate={toLocalDate(maxDate)}
         value={date}
         display="inline"
         themeVariant="light"
@@ -54,6 +69,8 @@ export function PhoneDatePicker({
     </BottomSheet>
   );
 }
+
+export const PhoneDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
 
 const styles = StyleSheet.create({
   calendar: { alignSelf: 'center' },
