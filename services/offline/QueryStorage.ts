@@ -25,7 +25,7 @@ const EVICTION_SQL = `
     ) WHERE entry_count <= ${MAX_ENTRY_COUNT} AND total_bytes <= ${MAX_TOTAL_BYTES}
   ) RETURNING key_json AS keyJson`;
 
-export interface CacheEntry {
+interface CacheEntry {
   keyJson: string;
   dataJson: string;
   /** Milliseconds since the epoch. */

@@ -26,7 +26,7 @@ interface StageQueueOptions {
   onServerChange: (store?: Store) => void;
 }
 
-export interface StageQueueState {
+interface StageQueueState {
   /** Oldest first. */
   entries: QueueEntry[];
   /** The uploaded fraction of each change that is being sent, by its ID. */

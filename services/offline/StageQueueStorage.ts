@@ -88,6 +88,8 @@ export class StageQueueStorage {
     const database =
       databasesByOpener.get(this.openDatabase) ?? openMigratedDatabase(this.openDatabase);
     databasesByOpener.set(this.openDatabase, database);
+    // After a failure, such as a full disk, the next operation opens the file again.
+    database.catch(() => databasesByOpener.delete(this.openDatabase));
     return database;
   }
 }

@@ -254,3 +254,13 @@ describe('sessions', () => {
     expect(api.requests).toHaveLength(1);
   });
 });
+
+it('opens its database again after a failure', async () => {
+  openDatabase = jest.fn(openDatabase).mockRejectedValueOnce(new Error('disk is full'));
+  queue = createQueue();
+  await expect(queue.syncEntries()).rejects.toThrow('disk is full');
+
+  await queueOffline();
+
+  expect(listEntries()).toHaveLength(1);
+});
