@@ -1,8 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AdaptersContext, type Adapters } from '@/context/AdaptersContext';
-
-const routeContext = require.context('../../app');
+import { routeContext } from './routeContext';
 
 export function AppRoot({ adapters }: { adapters: Adapters }): ReactNode {
   return (
