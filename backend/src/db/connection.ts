@@ -19,6 +19,15 @@ const SESSION_TIMEOUTS = {
   idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
 };
 
+const PLANNER_SETTINGS = [
+  // Compiling an aggregate over the bills takes longer than running it.
+  'jit=off',
+  // Keeps the hash tables and sorts over one month's bills in memory.
+  'work_mem=32MB',
+  // The default of 4 assumes a spinning disk, and scans whole tables to join one page of rows.
+  'random_page_cost=1.1',
+];
+
 Sequelize.useCLS(transactionNamespace);
 // BIGINT columns hold cents and counts, which stay far below Number.MAX_SAFE_INTEGER.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -55,6 +64,7 @@ export async function connectDatabase(
       application_name: 'pactbook',
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
+      options: PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
       ...(hasQueryTimeouts ? SESSION_TIMEOUTS : {}),
     },
   });

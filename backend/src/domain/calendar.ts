@@ -1,9 +1,7 @@
 // Dates are `YYYY-MM-DD` strings and months are `YYYY-MM` strings, so `<` and `>` compare them.
 import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 /** Returns local noon on `date`, a time that no daylight saving change moves to another day. */
 export function toLocalDate(date: string): Date {
@@ -23,7 +21,9 @@ export function getFirstDayOfMonth(month: string): string {
 }
 
 export function getLastDayOfMonth(month: string): string {
-  return toDateString(lastDayOfMonth(toLocalDate(getFirstDayOfMonth(month))));
+  // Date.UTC counts months from 0, so this is day 0 of the next month.
+  const lastDay = new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5, 7)), 0));
+  return `${month}-${lastDay.getUTCDate()}`;
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
@@ -32,7 +32,10 @@ export function addDaysToDate(date: string, dayCount: number): string {
 
 /** Adds `monthCount` months to `date`, clamping the day to the end of a shorter month. */
 export function addMonthsToDate(date: string, monthCount: number): string {
-  return toDateString(addMonths(toLocalDate(date), monthCount));
+  const month = addMonthsToMonth(getMonthOfDate(date), monthCount);
+  const sameDay = `${month}-${date.slice(8)}`;
+  const lastDay = getLastDayOfMonth(month);
+  return sameDay < lastDay ? sameDay : lastDay;
 }
 
 export function countDaysBetween(fromDate: string, toDate: string): number {

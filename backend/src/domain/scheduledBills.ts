@@ -5,9 +5,11 @@ import { calculateCycleProfit, type ContractAmounts } from './profit.ts';
 /** An ended contract is included, because its last cycles may still be unbilled. */
 export const BILLABLE_CONTRACT_STATUSES: ContractStatus[] = ['active', 'ended'];
 
-export interface BillableContract extends ScheduleTerms, ContractAmounts {
+export interface PriceTerms extends ContractAmounts {
   partnerId: string | null;
 }
+
+export type BillableContract = ScheduleTerms & PriceTerms;
 
 export interface CycleAmount {
   kind: BillKind;
@@ -23,7 +25,7 @@ export interface ScheduledBill extends CycleAmount {
 }
 
 /** Lists what one cycle bills. Without a partner there is no share bill. */
-export function listCycleAmounts(contract: BillableContract): CycleAmount[] {
+export function listCycleAmounts(contract: PriceTerms): CycleAmount[] {
   const { clientFeeCents, payableCents, partnerSharePct, partnerId } = contract;
   const amounts: CycleAmount[] = [
     { kind: 'receivable', amountCents: clientFeeCents, partnerId: null, shareBasis: null },

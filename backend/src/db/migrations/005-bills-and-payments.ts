@@ -31,13 +31,17 @@ CREATE TABLE bills (
 -- One non-voided bill per contract, period and kind: NULLs, here the voided bills, never conflict.
 CREATE UNIQUE INDEX bills_one_per_period
   ON bills (contract_id, period_month, kind, nullif(voided, true));
-CREATE INDEX bills_period ON bills (period_month, id);
--- Includes the columns of the totals and the status, so that a tab's totals need no table access.
-CREATE INDEX bills_kind_period ON bills (kind, period_month, id)
-  INCLUDE (amount_cents, paid_cents, written_off_cents, balance_cents, due_date, voided);
+-- The included columns let a filter and its totals run without table access.
+CREATE INDEX bills_period ON bills (period_month, id) INCLUDE (kind, contract_id);
+CREATE INDEX bills_totals ON bills (kind, period_month)
+  INCLUDE (amount_cents, paid_cents, balance_cents, contract_id) WHERE NOT voided;
+CREATE INDEX bills_client ON bills (client_id, kind, period_month, id)
+  INCLUDE (amount_cents, paid_cents, balance_cents, voided);
+CREATE INDEX bills_partner ON bills (partner_id, period_month, id)
+  INCLUDE (amount_cents, paid_cents, balance_cents, voided, contract_id, client_id, kind)
+  WHERE partner_id IS NOT NULL;
 CREATE INDEX bills_due_date ON bills (due_date, kind);
-CREATE INDEX bills_client ON bills (client_id, kind, period_month);
-CREATE INDEX bills_partner ON bills (partner_id, period_month) WHERE partner_id IS NOT NULL;
+CREATE INDEX bills_voided ON bills (period_month, id) WHERE voided;
 
 CREATE TABLE payments (
   id uuid PRIMARY KEY,
@@ -55,6 +59,6 @@ CREATE TABLE payments (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX payments_bill ON payments (bill_id);
-CREATE INDEX payments_report ON payments (paid_on, kind) INCLUDE (amount_cents, bill_id)
+CREATE INDEX payments_report ON payments (kind, paid_on) INCLUDE (amount_cents, bill_id)
   WHERE NOT voided;
 `;

@@ -18,10 +18,11 @@ CREATE TABLE statement_reviews (
 CREATE INDEX statement_reviews_partner ON statement_reviews (partner_id, month);
 
 CREATE INDEX bills_unpaid ON bills (kind, period_month, due_date, id)
-  INCLUDE (client_id, partner_id, balance_cents) WHERE balance_cents > 0;
+  INCLUDE (amount_cents, paid_cents, balance_cents, voided, client_id, partner_id)
+  WHERE balance_cents > 0;
 CREATE INDEX bills_written_off ON bills (kind, written_off_on) WHERE written_off_on IS NOT NULL;
-CREATE INDEX payments_client ON payments (client_id, paid_on)
+CREATE INDEX payments_client ON payments (client_id, paid_on) INCLUDE (amount_cents)
   WHERE kind = 'receivable' AND NOT voided;
-CREATE INDEX payments_partner ON payments (partner_id, paid_on) INCLUDE (amount_cents)
-  WHERE kind = 'partner_share' AND NOT voided;
+CREATE INDEX payments_partner ON payments (partner_id, paid_on) INCLUDE (amount_cents, bill_id, kind)
+  WHERE partner_id IS NOT NULL AND NOT voided;
 `;

@@ -4,15 +4,11 @@ import {
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
-  type NonAttribute,
   type Sequelize,
 } from 'sequelize';
 import type { BillKind } from '../../domain/enums.ts';
 import type { ContractAmounts } from '../../domain/profit.ts';
 import { defineIdColumn } from './columns.ts';
-import { Client } from './Client.ts';
-import { Contract } from './Contract.ts';
-import { Partner } from './Partner.ts';
 
 export class Bill extends Model<InferAttributes<Bill>, InferCreationAttributes<Bill>> {
   declare id: CreationOptional<string>;
@@ -31,10 +27,6 @@ export class Bill extends Model<InferAttributes<Bill>, InferCreationAttributes<B
   declare generationId: CreationOptional<string | null>;
   declare createdAt: Date;
   declare updatedAt: Date;
-
-  declare contract: NonAttribute<Contract>;
-  declare client: NonAttribute<Client>;
-  declare partner: NonAttribute<Partner | null>;
 }
 
 export function initBill(sequelize: Sequelize): void {
@@ -59,7 +51,4 @@ export function initBill(sequelize: Sequelize): void {
     },
     { sequelize, tableName: 'bills' },
   );
-  Bill.belongsTo(Contract, { as: 'contract', foreignKey: 'contractId' });
-  Bill.belongsTo(Client, { as: 'client', foreignKey: 'clientId' });
-  Bill.belongsTo(Partner, { as: 'partner', foreignKey: 'partnerId' });
 }

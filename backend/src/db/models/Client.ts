@@ -4,12 +4,10 @@ import {
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
-  type NonAttribute,
   type Sequelize,
 } from 'sequelize';
 import type { ClientStatus } from '../../domain/enums.ts';
 import { defineIdColumn } from './columns.ts';
-import { User } from './User.ts';
 
 export class Client extends Model<InferAttributes<Client>, InferCreationAttributes<Client>> {
   declare id: CreationOptional<string>;
@@ -23,8 +21,6 @@ export class Client extends Model<InferAttributes<Client>, InferCreationAttribut
   declare ownerId: string;
   declare createdAt: Date;
   declare updatedAt: Date;
-
-  declare owner: NonAttribute<User>;
 }
 
 export function initClient(sequelize: Sequelize): void {
@@ -44,5 +40,4 @@ export function initClient(sequelize: Sequelize): void {
     },
     { sequelize, tableName: 'clients' },
   );
-  Client.belongsTo(User, { as: 'owner', foreignKey: 'ownerId' });
 }

@@ -4,15 +4,10 @@ import {
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
-  type NonAttribute,
   type Sequelize,
 } from 'sequelize';
 import type { ContractStatus, Cycle } from '../../domain/enums.ts';
 import { defineIdColumn, definePercentColumn } from './columns.ts';
-import { Client } from './Client.ts';
-import { Partner } from './Partner.ts';
-import { Store } from './Store.ts';
-import { User } from './User.ts';
 
 export class Contract extends Model<InferAttributes<Contract>, InferCreationAttributes<Contract>> {
   declare id: CreationOptional<string>;
@@ -35,12 +30,6 @@ export class Contract extends Model<InferAttributes<Contract>, InferCreationAttr
   declare createdBy: string;
   declare createdAt: Date;
   declare updatedAt: Date;
-
-  declare client: NonAttribute<Client>;
-  declare store: NonAttribute<Store | null>;
-  declare partner: NonAttribute<Partner | null>;
-  declare parent: NonAttribute<Contract | null>;
-  declare creator: NonAttribute<User>;
 }
 
 export function initContract(sequelize: Sequelize): void {
@@ -69,9 +58,4 @@ export function initContract(sequelize: Sequelize): void {
     },
     { sequelize, tableName: 'contracts' },
   );
-  Contract.belongsTo(Client, { as: 'client', foreignKey: 'clientId' });
-  Contract.belongsTo(Store, { as: 'store', foreignKey: 'storeId' });
-  Contract.belongsTo(Partner, { as: 'partner', foreignKey: 'partnerId' });
-  Contract.belongsTo(Contract, { as: 'parent', foreignKey: 'parentId' });
-  Contract.belongsTo(User, { as: 'creator', foreignKey: 'createdBy' });
 }

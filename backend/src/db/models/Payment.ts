@@ -4,12 +4,10 @@ import {
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
-  type NonAttribute,
   type Sequelize,
 } from 'sequelize';
 import type { BillKind } from '../../domain/enums.ts';
 import { defineIdColumn } from './columns.ts';
-import { User } from './User.ts';
 
 export class Payment extends Model<InferAttributes<Payment>, InferCreationAttributes<Payment>> {
   declare id: CreationOptional<string>;
@@ -24,8 +22,6 @@ export class Payment extends Model<InferAttributes<Payment>, InferCreationAttrib
   declare voided: CreationOptional<boolean>;
   declare voidReason: CreationOptional<string | null>;
   declare createdAt: Date;
-
-  declare recorder: NonAttribute<User>;
 }
 
 export function initPayment(sequelize: Sequelize): void {
@@ -46,5 +42,4 @@ export function initPayment(sequelize: Sequelize): void {
     },
     { sequelize, tableName: 'payments' },
   );
-  Payment.belongsTo(User, { as: 'recorder', foreignKey: 'recordedBy' });
 }

@@ -63,5 +63,7 @@ export function buildCounterpartyCondition(
     [`${table}.client_id`]: counterparty.clientId,
     [`${table}.partner_id`]: counterparty.partnerId,
   });
+  // Implied by the kind. It lets a query over all partners use their partial indexes.
+  if (counterparty.kind === 'partner_share') conditions.push(`${table}.partner_id IS NOT NULL`);
   return [buildLedgerScope(user, table), ...conditions].join(' AND ');
 }

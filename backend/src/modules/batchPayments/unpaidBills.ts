@@ -19,7 +19,8 @@ export function listUnpaidBills(
     const bills = await queryRows<UnpaidBill>(
       `SELECT bills.id, contracts.number AS "contractNumber", stores.name AS "storeName",
          period_month AS "periodMonth", balance_cents AS "balanceCents", bills.updated_at AS "updatedAt"
-       FROM (SELECT * ${source} ORDER BY ${OLDEST_FIRST} LIMIT ${MAX_BATCH_BILL_COUNT}) AS bills
+       FROM (SELECT id ${source} ORDER BY ${OLDEST_FIRST} LIMIT ${MAX_BATCH_BILL_COUNT}) AS unpaid
+       JOIN bills ON bills.id = unpaid.id
        JOIN contracts ON contracts.id = bills.contract_id
        LEFT JOIN stores ON stores.id = contracts.store_id
        ORDER BY ${OLDEST_FIRST}`,

@@ -10,8 +10,9 @@ import {
 } from '../../http/csv.ts';
 import { createPage } from '../../http/paging.ts';
 import type { FileResult } from '../../http/routeTypes.ts';
-import type { BillFilter, BillResponse } from './schemas.ts';
-import { BILL_KEYSET, buildBillPageQuery } from './sql.ts';
+import type { BillFilter } from './schemas.ts';
+import { resolveBillSearch } from './search.ts';
+import { BILL_KEYSET, buildBillPageQuery, type BillSummary } from './sql.ts';
 
 export const EXPORT_BATCH_ROW_COUNT = 5_000;
 
@@ -30,8 +31,8 @@ const STATUS_LABELS: Record<BillStatus, Record<Language, string>> = {
   voided: { en: 'Voided', zh: '已作废' },
 };
 
-function listColumns(language: Language, { paidMonth }: BillFilter): CsvColumn<BillResponse>[] {
-  const columns: CsvColumn<BillResponse>[] = [
+function listColumns(language: Language, { paidMonth }: BillFilter): CsvColumn<BillSummary>[] {
+  const columns: CsvColumn<BillSummary>[] = [
     defineTextColumn({ en: 'Contract number', zh: '合同编号' }, (bill) => bill.contractNumber),
     defineTextColumn({ en: 'Client', zh: '客户' }, (bill) => bill.clientName),
     defineTextColumn({ en: 'Store', zh: '门店' }, (bill) => bill.storeName),
@@ -59,12 +60,13 @@ function listColumns(language: Language, { paidMonth }: BillFilter): CsvColumn<B
 async function* readBillBatches(
   context: UserContext,
   filter: BillFilter,
-): AsyncGenerator<BillResponse[]> {
+): AsyncGenerator<BillSummary[]> {
   const limit = EXPORT_BATCH_ROW_COUNT;
+  const searchCondition = await resolveBillSearch(context.user, filter.search);
   let cursor: string | undefined;
   do {
-    const sql = buildBillPageQuery(context, { ...filter, limit, cursor });
-    const page = createPage(await queryRows<BillResponse>(sql), BILL_KEYSET, limit);
+    const sql = buildBillPageQuery(context, { ...filter, searchCondition, limit, cursor });
+    const page = createPage(await queryRows<BillSummary>(sql), BILL_KEYSET, limit);
     yield page.items;
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

@@ -8,16 +8,17 @@ import { countMonthsBetween, getMonthOfDate } from '../../domain/calendar.ts';
 import { sumField } from '../../domain/cashFlow.ts';
 import { BILL_KINDS, type BillKind } from '../../domain/enums.ts';
 import { MAX_GENERATION_MONTHS_AHEAD } from '../../domain/limits.ts';
-import { listScheduledBills, type ScheduledBill } from '../../domain/scheduledBills.ts';
+import { listCycleAmounts, type CycleAmount } from '../../domain/scheduledBills.ts';
 import { BusinessRuleError } from '../../http/problems.ts';
 import { writeAuditEvents } from '../audit/writer.ts';
 import { assertMonthOpen } from '../periods/lock.ts';
-import { listBillableContracts } from './billableContracts.ts';
+import { listScheduleGroups, type GroupedContract } from './billableContracts.ts';
 import type { GenerationPreview } from './schemas.ts';
 
-interface MissingBill extends ScheduledBill {
-  contractId: string;
-  clientId: string;
+interface MissingBill {
+  contract: GroupedContract;
+  dueDate: string;
+  amount: CycleAmount;
 }
 
 /** Throws, on the request field `field`, if `month` is closed or too far ahead for a new bill. */
@@ -41,8 +42,7 @@ async function listMissingBills(
   month: string,
   options: { isLocking: boolean },
 ): Promise<MissingBill[]> {
-  const range = { fromMonth: month, toMonth: month };
-  const contracts = await listBillableContracts(range, options);
+  const groups = await listScheduleGroups({ fromMonth: month, toMonth: month }, options);
   const billedRows = await queryRows<{ contractId: string; kinds: BillKind[] }>(
     `SELECT contract_id AS "contractId", json_agg(kind) AS kinds
      FROM bills WHERE period_month = $month GROUP BY contract_id`,
@@ -50,11 +50,18 @@ async function listMissingBills(
   );
   const billedKinds = new Map(billedRows.map(({ contractId, kinds }) => [contractId, kinds]));
 
-  return contracts.flatMap((contract) =>
-    listScheduledBills(contract, range)
-      .filter(({ kind }) => !billedKinds.get(contract.id)?.includes(kind))
-      .map((bill) => ({ contractId: contract.id, clientId: contract.clientId, ...bill })),
-  );
+  const bills: MissingBill[] = [];
+  for (const { cycles, contracts } of groups) {
+    const [cycle] = cycles;
+    if (!cycle) continue;
+    for (const contract of contracts) {
+      for (const amount of listCycleAmounts(contract)) {
+        const isBilled = billedKinds.get(contract.id)?.includes(amount.kind);
+        if (!isBilled) bills.push({ contract, dueDate: cycle.dueDate, amount });
+      }
+    }
+  }
+  return bills;
 }
 
 /** Returns the counts and sums of the bills that `generateBills` would create. It writes nothing. */
@@ -67,8 +74,8 @@ export async function previewGeneration(
   return {
     billCount: bills.length,
     kinds: BILL_KINDS.map((kind) => {
-      const kindBills = bills.filter((bill) => bill.kind === kind);
-      return { kind, billCount: kindBills.length, amountCents: sumField(kindBills, 'amountCents') };
+      const amounts = bills.map(({ amount }) => amount).filter((amount) => amount.kind === kind);
+      return { kind, billCount: amounts.length, amountCents: sumField(amounts, 'amountCents') };
     }),
   };
 }
@@ -83,10 +90,20 @@ export async function generateBills(
   if (bills.length === 0) return { createdCount: 0 };
 
   const generationId = createUuid();
-  const { now } = context;
+  // IDs increase in this order, so the bill list shows the newest contract first.
+  bills.sort((first, second) => first.contract.id.localeCompare(second.contract.id));
   await insertRows(
     Bill,
-    bills.map((bill) => ({ generationId, createdAt: now, updatedAt: now, ...bill })),
+    bills.map(({ contract, dueDate, amount }) => ({
+      contractId: contract.id,
+      clientId: contract.clientId,
+      periodMonth: month,
+      dueDate,
+      generationId,
+      createdAt: context.now,
+      updatedAt: context.now,
+      ...amount,
+    })),
   );
   await writeAuditEvents(context, [
     {

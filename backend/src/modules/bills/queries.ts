@@ -6,22 +6,24 @@ import { WRITE_LOCK } from '../../db/transaction.ts';
 import { calculateCashFigures, sumField } from '../../domain/cashFlow.ts';
 import type { BillKind } from '../../domain/enums.ts';
 import { hasPermission } from '../../domain/permissions.ts';
-import { createPage, mapPage, type Page } from '../../http/paging.ts';
+import { createPage, mapPage, type Page, type PageQuery } from '../../http/paging.ts';
 import { assertPermission, NotFoundError } from '../../http/problems.ts';
 import { listBillPayments, listMonthPayments } from '../payments/queries.ts';
 import type {
   BillDetailResponse,
-  BillFilter,
   BillPageResponse,
   BillResponse,
   ListBillsQuery,
 } from './schemas.ts';
 import { buildBillScope } from './scope.ts';
+import { resolveBillSearch } from './search.ts';
 import {
   BILL_KEYSET,
+  BILL_RESPONSE_COLUMNS,
   buildBillPageQuery,
   buildBillSource,
   buildReceivableStatusColumn,
+  type BillCriteria,
 } from './sql.ts';
 
 interface KindTotals {
@@ -51,23 +53,24 @@ export function lockBill(context: UserContext, id: string): Promise<Bill> {
 
 function selectBills(
   context: UserContext,
-  query: ListBillsQuery & { id?: string },
+  query: BillCriteria & PageQuery,
 ): Promise<BillResponse[]> {
-  const extraColumns = hasPermission(context.user.role, 'bill.write')
-    ? [buildReceivableStatusColumn(context.today)]
-    : [];
+  const extraColumns = [BILL_RESPONSE_COLUMNS];
+  if (hasPermission(context.user.role, 'bill.write')) {
+    extraColumns.push(buildReceivableStatusColumn(context.today));
+  }
   return queryRows(buildBillPageQuery(context, query, extraColumns));
 }
 
 export async function getBillDetail(context: UserContext, id: string): Promise<BillDetailResponse> {
-  const [bill] = await selectBills(context, { id, limit: 1 });
+  const [bill] = await selectBills(context, { id, searchCondition: 'TRUE', limit: 1 });
   if (!bill) throw new NotFoundError('Bill', id);
   return { ...bill, payments: await listBillPayments(context, id) };
 }
 
 async function findBillPage(
   context: UserContext,
-  query: ListBillsQuery,
+  query: BillCriteria & PageQuery,
 ): Promise<Page<BillResponse>> {
   const page = createPage(await selectBills(context, query), BILL_KEYSET, query.limit);
   if (!query.paidMonth) return page;
@@ -82,7 +85,7 @@ async function findBillPage(
 
 async function calculateTotals(
   context: UserContext,
-  filter: BillFilter,
+  filter: BillCriteria,
 ): Promise<Pick<BillPageResponse, 'totals' | 'outstandingCents' | 'paidMonthFigures'>> {
   const rows = await queryRows<KindTotals>(
     `SELECT bills.kind, sum(bills.amount_cents)::bigint AS "amountCents",
@@ -107,9 +110,13 @@ export async function listBills(
   query: ListBillsQuery,
 ): Promise<BillPageResponse> {
   if (!query.contractId) assertPermission(context.user, 'bill.list');
+  const criteria = {
+    ...query,
+    searchCondition: await resolveBillSearch(context.user, query.search),
+  };
   const [page, totals] = await Promise.all([
-    findBillPage(context, query),
-    calculateTotals(context, query),
+    findBillPage(context, criteria),
+    calculateTotals(context, criteria),
   ]);
   return { ...page, ...totals };
 }

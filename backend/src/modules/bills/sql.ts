@@ -1,13 +1,8 @@
 // SQL that the bill list, its totals and the export share, so that they always agree.
 import type { Actor, UserContext } from '../../context.ts';
-import {
-  buildEqualityConditions,
-  buildInCondition,
-  buildSearchCondition,
-  escapeValue,
-} from '../../db/sql.ts';
-import { getFirstDayOfMonth, getLastDayOfMonth } from '../../domain/calendar.ts';
+import { buildEqualityConditions, buildInCondition, escapeValue } from '../../db/sql.ts';
 import { KINDS_BY_CASH_FLOW } from '../../domain/cashFlow.ts';
+import { BILL_STATUSES, type BillStatus } from '../../domain/enums.ts';
 import { idField, monthField } from '../../http/fields.ts';
 import {
   buildCursorCondition,
@@ -15,11 +10,30 @@ import {
   type Keyset,
   type PageQuery,
 } from '../../http/paging.ts';
+import { buildMonthPaymentCondition } from '../payments/queries.ts';
 import { buildStoreScope } from '../stores/scope.ts';
 import type { BillFilter, BillResponse } from './schemas.ts';
-import { buildBillScope } from './scope.ts';
+import { buildBillScope, buildLedgerScope } from './scope.ts';
 
-export const BILL_KEYSET: Keyset<BillResponse> = {
+export interface BillCriteria extends Omit<BillFilter, 'search'> {
+  id?: string;
+  /** The result of `resolveBillSearch`. */
+  searchCondition: string;
+}
+
+/** The fields that `buildBillPageQuery` always selects. */
+export type BillSummary = Omit<
+  BillResponse,
+  'contractId' | 'clientId' | 'partnerId' | 'writtenOffOn' | 'shareBasis' | 'updatedAt'
+>;
+
+/** The `extraColumns` that complete a `BillSummary` to a `BillResponse`. */
+export const BILL_RESPONSE_COLUMNS = `bills.contract_id AS "contractId",
+  bills.client_id AS "clientId", bills.partner_id AS "partnerId",
+  bills.written_off_on AS "writtenOffOn", bills.share_basis AS "shareBasis",
+  bills.updated_at AS "updatedAt"`;
+
+export const BILL_KEYSET: Keyset<BillSummary> = {
   direction: 'DESC',
   columns: [
     { sql: 'bills.period_month', field: 'periodMonth', schema: monthField },
@@ -27,14 +41,24 @@ export const BILL_KEYSET: Keyset<BillResponse> = {
   ],
 };
 
-export function buildStatusExpression(today: string, tableAlias = 'bills'): string {
-  return `CASE
-    WHEN ${tableAlias}.voided THEN 'voided'
-    WHEN ${tableAlias}.written_off_cents > 0 THEN 'written_off'
-    WHEN ${tableAlias}.paid_cents >= ${tableAlias}.amount_cents THEN 'settled'
-    WHEN ${tableAlias}.due_date < ${escapeValue(today)} THEN 'overdue'
-    WHEN ${tableAlias}.paid_cents > 0 THEN 'partial'
-    ELSE 'open' END`;
+/** Exactly one condition holds for each bill. A filter on one of them can use a partial index. */
+function buildStatusConditions(today: string, tableAlias = 'bills'): Record<BillStatus, string> {
+  const isUnpaid = `${tableAlias}.balance_cents > 0`;
+  const isPastDue = `${tableAlias}.due_date < ${escapeValue(today)}`;
+  return {
+    open: `${isUnpaid} AND NOT ${isPastDue} AND ${tableAlias}.paid_cents = 0`,
+    partial: `${isUnpaid} AND NOT ${isPastDue} AND ${tableAlias}.paid_cents > 0`,
+    overdue: `${isUnpaid} AND ${isPastDue}`,
+    settled: `NOT ${tableAlias}.voided AND ${tableAlias}.paid_cents >= ${tableAlias}.amount_cents`,
+    written_off: `${tableAlias}.written_off_on IS NOT NULL`,
+    voided: `${tableAlias}.voided`,
+  };
+}
+
+function buildStatusExpression(today: string, tableAlias?: string): string {
+  const conditions = buildStatusConditions(today, tableAlias);
+  const branches = BILL_STATUSES.map((status) => `WHEN ${conditions[status]} THEN '${status}'`);
+  return `CASE ${branches.join(' ')} END`;
 }
 
 /** Returns the `receivableStatus` column, for the `extraColumns` of `buildBillPageQuery`. */
@@ -45,76 +69,71 @@ export function buildReceivableStatusColumn(today: string): string {
   ) AS "receivableStatus"`;
 }
 
-/** Joins the client and the store of `contracts`. A store outside the user's scope has no name. */
-function buildContractJoins(user: Actor): string {
-  return `JOIN clients ON clients.id = contracts.client_id
-    LEFT JOIN stores ON stores.id = contracts.store_id AND ${buildStoreScope(user, 'stores')}`;
+/** The part of the scope and the filter that applies to the payments as well as to their bills. */
+function buildLedgerConditions(
+  user: Actor,
+  filter: BillCriteria,
+  table: 'bills' | 'payments',
+): string[] {
+  return [
+    table === 'bills' ? buildBillScope(user, table) : buildLedgerScope(user, table),
+    filter.cashFlow
+      ? buildInCondition(`${table}.kind`, KINDS_BY_CASH_FLOW[filter.cashFlow])
+      : 'TRUE',
+    ...buildEqualityConditions({
+      [`${table}.kind`]: filter.kind,
+      [`${table}.client_id`]: filter.clientId,
+      [`${table}.partner_id`]: filter.partnerId,
+    }),
+  ];
 }
 
-/** The subqueries compare `search` once per contract and partner, not once per bill. */
-function buildBillSearchCondition(user: Actor, search: string | undefined): string {
-  if (!search) return 'TRUE';
-  const contractKeys = ['contracts.number_key', 'clients.name_key', 'stores.name_key'];
+/** Returns the bills table or, with `filter.paidMonth`, the bills that have a payment in it. */
+function buildBillTable(user: Actor, filter: BillCriteria): string {
+  if (!filter.paidMonth) return 'bills';
+  // LIMIT keeps the join a lookup per paid bill. Without it PostgreSQL scans all bills.
   return `(
-    bills.contract_id IN (SELECT contracts.id FROM contracts ${buildContractJoins(user)}
-      WHERE ${buildSearchCondition(contractKeys, search)})
-    OR bills.partner_id IN (SELECT id FROM partners WHERE ${buildSearchCondition(['name_key'], search)})
-  )`;
-}
-
-function buildMonthPaymentsJoin(paidMonth: string): string {
-  return `JOIN (
     SELECT bill_id, sum(amount_cents)::bigint AS month_paid_cents FROM payments
-    WHERE NOT voided AND paid_on BETWEEN ${escapeValue(getFirstDayOfMonth(paidMonth))}
-      AND ${escapeValue(getLastDayOfMonth(paidMonth))}
-    GROUP BY bill_id
-  ) AS month_payments ON month_payments.bill_id = bills.id`;
+    WHERE ${buildLedgerConditions(user, filter, 'payments').join(' AND ')}
+      AND ${buildMonthPaymentCondition(filter.paidMonth)}
+    GROUP BY bill_id ORDER BY bill_id
+  ) AS month_payments, LATERAL (SELECT * FROM bills WHERE id = bill_id LIMIT 1) AS bills`;
 }
 
 /**
  * Returns the FROM and WHERE clauses for the bills that match `filter` in the user's scope.
  * With `filter.paidMonth`, each row also has the column `month_paid_cents`.
  */
-export function buildBillSource(
-  { user, today }: UserContext,
-  filter: BillFilter & { id?: string },
-): string {
+export function buildBillSource({ user, today }: UserContext, filter: BillCriteria): string {
   const conditions = [
-    buildBillScope(user, 'bills'),
-    buildBillSearchCondition(user, filter.search),
-    filter.cashFlow ? buildInCondition('bills.kind', KINDS_BY_CASH_FLOW[filter.cashFlow]) : 'TRUE',
+    ...buildLedgerConditions(user, filter, 'bills'),
+    filter.searchCondition,
+    filter.status ? buildStatusConditions(today)[filter.status] : 'TRUE',
     filter.dueDateFrom ? `bills.due_date >= ${escapeValue(filter.dueDateFrom)}` : 'TRUE',
     filter.dueDateTo ? `bills.due_date <= ${escapeValue(filter.dueDateTo)}` : 'TRUE',
     ...buildEqualityConditions({
       'bills.id': filter.id,
-      'bills.kind': filter.kind,
       'bills.period_month': filter.periodMonth,
       'bills.contract_id': filter.contractId,
-      'bills.client_id': filter.clientId,
-      'bills.partner_id': filter.partnerId,
-      [buildStatusExpression(today)]: filter.status,
     }),
   ];
-  return `FROM bills ${filter.paidMonth ? buildMonthPaymentsJoin(filter.paidMonth) : ''}
-    WHERE ${conditions.join(' AND ')}`;
+  return `FROM ${buildBillTable(user, filter)} WHERE ${conditions.join(' AND ')}`;
 }
 
-/** Returns a query for the `BillResponse` rows of `createPage`. It joins names to those rows only. */
+/** Returns a query for the `BillSummary` rows of `createPage`. It joins names to those rows only. */
 export function buildBillPageQuery(
   context: UserContext,
-  query: BillFilter & PageQuery & { id?: string },
+  query: BillCriteria & PageQuery,
   extraColumns: string[] = [],
 ): string {
   const order = buildOrderClause(BILL_KEYSET);
   const columns = [
-    `bills.id, bills.contract_id AS "contractId", contracts.number AS "contractNumber",
-     bills.client_id AS "clientId", clients.name AS "clientName", stores.name AS "storeName",
-     bills.partner_id AS "partnerId", partners.name AS "partnerName", bills.kind,
+    `bills.id, contracts.number AS "contractNumber", clients.name AS "clientName",
+     stores.name AS "storeName", partners.name AS "partnerName", bills.kind,
      bills.period_month AS "periodMonth", bills.amount_cents AS "amountCents",
      bills.paid_cents AS "paidCents", bills.written_off_cents AS "writtenOffCents",
-     bills.written_off_on AS "writtenOffOn", bills.balance_cents AS "balanceCents",
-     bills.due_date AS "dueDate", ${buildStatusExpression(context.today)} AS status,
-     bills.share_basis AS "shareBasis", bills.updated_at AS "updatedAt"`,
+     bills.balance_cents AS "balanceCents", bills.due_date AS "dueDate",
+     ${buildStatusExpression(context.today)} AS status`,
     ...(query.paidMonth ? ['bills.month_paid_cents AS "monthPaidCents"'] : []),
     ...extraColumns,
   ];
@@ -123,7 +142,9 @@ export function buildBillPageQuery(
       SELECT * ${buildBillSource(context, query)} AND ${buildCursorCondition(BILL_KEYSET, query.cursor)}
       ORDER BY ${order} LIMIT ${query.limit + 1}
     ) AS bills
-    JOIN contracts ON contracts.id = bills.contract_id ${buildContractJoins(context.user)}
+    JOIN contracts ON contracts.id = bills.contract_id
+    JOIN clients ON clients.id = contracts.client_id
+    LEFT JOIN stores ON stores.id = contracts.store_id AND ${buildStoreScope(context.user, 'stores')}
     LEFT JOIN partners ON partners.id = bills.partner_id
     ORDER BY ${order}`;
 }

@@ -1,13 +1,13 @@
-import { buildInCondition, queryRows } from '../../db/sql.ts';
+import { queryRows } from '../../db/sql.ts';
 import {
   listBillingCycles,
   type MonthRange,
   type ScheduleTerms,
 } from '../../domain/billingSchedule.ts';
-import { addMonthsToMonth, getFirstDayOfMonth, getMonthOfDate } from '../../domain/calendar.ts';
+import { addMonthsToMonth, getMonthOfDate } from '../../domain/calendar.ts';
 import { MIN_DATE } from '../../domain/limits.ts';
-import { BILLABLE_CONTRACT_STATUSES } from '../../domain/scheduledBills.ts';
 import { getClosedThroughMonth } from '../periods/lock.ts';
+import { buildBillableContractQuery } from './billableContracts.ts';
 import type { UnbilledMonth } from './schemas.ts';
 
 /** Contracts that have the same cycles and the same fully billed months. */
@@ -16,32 +16,20 @@ interface ContractGroup extends Omit<ScheduleTerms, 'paymentTermDays'> {
   contractCount: number;
 }
 
-/** End dates are capped at the end of the range, which merges groups and drops no cycle in it. */
-function listContractGroups({
-  fromMonth,
-  toMonth,
-}: Required<MonthRange>): Promise<ContractGroup[]> {
+function listContractGroups(range: Required<MonthRange>): Promise<ContractGroup[]> {
   return queryRows(
-    `SELECT start_date AS "startDate", least(end_date, $dayAfterRange) AS "endDate", cycle,
-       first_billing_month AS "firstBillingMonth", count(*) AS "contractCount",
+    `SELECT "startDate", "endDate", cycle, "firstBillingMonth", count(*) AS "contractCount",
        ARRAY(
          SELECT period_month FROM bills
          WHERE contract_id = contracts.id AND period_month BETWEEN $fromMonth AND $toMonth
          GROUP BY period_month
          HAVING bool_or(kind = 'receivable') AND bool_or(kind = 'payable')
-           AND (contracts.partner_id IS NULL OR bool_or(kind = 'partner_share'))
+           AND ("partnerId" IS NULL OR bool_or(kind = 'partner_share'))
          ORDER BY period_month
        ) AS "billedMonths"
-     FROM contracts
-     WHERE ${buildInCondition('status', BILLABLE_CONTRACT_STATUSES)}
-       AND start_date < $dayAfterRange AND end_date > $firstDay
+     FROM (${buildBillableContractQuery(range)}) AS contracts
      GROUP BY "startDate", "endDate", cycle, "firstBillingMonth", "billedMonths"`,
-    {
-      fromMonth,
-      toMonth,
-      firstDay: getFirstDayOfMonth(fromMonth),
-      dayAfterRange: getFirstDayOfMonth(addMonthsToMonth(toMonth, 1)),
-    },
+    range,
   );
 }
 

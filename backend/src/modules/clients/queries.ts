@@ -1,20 +1,27 @@
 import type { FindOptions } from 'sequelize';
 import type { Actor, UserContext } from '../../context.ts';
 import { Client } from '../../db/models/Client.ts';
-import { buildSearchCondition, buildWhere } from '../../db/sql.ts';
+import {
+  buildEqualityConditions,
+  buildSearchCondition,
+  buildWhere,
+  queryRows,
+} from '../../db/sql.ts';
 import { WRITE_LOCK } from '../../db/transaction.ts';
 import { hasPermission } from '../../domain/permissions.ts';
-import { createNewestFirstKeyset, findPage, mapPage, type Page } from '../../http/paging.ts';
+import {
+  buildCursorCondition,
+  buildOrderClause,
+  createNewestFirstKeyset,
+  createPage,
+  mapPage,
+  type Page,
+} from '../../http/paging.ts';
 import { assertPermission, NotFoundError } from '../../http/problems.ts';
 import type { ClientResponse, ListClientsQuery, VisibleClientResponse } from './schemas.ts';
 import { buildClientScope } from './scope.ts';
 
-const CLIENT_KEYSET = createNewestFirstKeyset('"Client"', 'createdAt');
-const OWNER_INCLUDE = { association: 'owner', attributes: ['displayName'] };
-
-function serializeClient(client: Client): ClientResponse {
-  return { ...client.get(), ownerName: client.owner.displayName };
-}
+const CLIENT_KEYSET = createNewestFirstKeyset('clients', 'createdAt');
 
 function selectVisibleFields(user: Actor, client: ClientResponse): VisibleClientResponse {
   if (hasPermission(user.role, 'client.read')) return client;
@@ -24,14 +31,35 @@ function selectVisibleFields(user: Actor, client: ClientResponse): VisibleClient
 
 /** A search covers only the fields that `user` may read, so that a match reveals nothing else. */
 function listSearchColumns(user: Actor): string[] {
-  if (!hasPermission(user.role, 'client.read')) return ['"Client".name_key'];
-  return ['"Client".name_key', '"Client".contact_name_key', '"Client".contact_phone'];
+  if (!hasPermission(user.role, 'client.read')) return ['clients.name_key'];
+  return ['clients.name_key', 'clients.contact_name_key', 'clients.contact_phone'];
+}
+
+/** Raw SQL because a search runs on each keystroke, and model instances cost more than the query. */
+function selectClients(
+  user: Actor,
+  { id, status, search, cursor, limit }: ListClientsQuery & { id?: string },
+): Promise<ClientResponse[]> {
+  const conditions = [
+    buildClientScope(user, 'clients'),
+    buildSearchCondition(listSearchColumns(user), search),
+    buildCursorCondition(CLIENT_KEYSET, cursor),
+    ...buildEqualityConditions({ 'clients.id': id, 'clients.status': status }),
+  ];
+  return queryRows(
+    `SELECT id, name, contact_name AS "contactName", contact_phone AS "contactPhone", address, notes,
+       status, status_reason AS "statusReason", owner_id AS "ownerId",
+       (SELECT display_name FROM users WHERE users.id = owner_id) AS "ownerName",
+       created_at AS "createdAt", updated_at AS "updatedAt"
+     FROM clients WHERE ${conditions.join(' AND ')}
+     ORDER BY ${buildOrderClause(CLIENT_KEYSET)} LIMIT ${limit + 1}`,
+  );
 }
 
 export async function findClient(
   context: UserContext,
   id: string,
-  options: FindOptions = {},
+  options: Pick<FindOptions, 'lock'> = {},
 ): Promise<Client> {
   const client = await Client.findOne({
     ...options,
@@ -46,7 +74,9 @@ export function lockClient(context: UserContext, id: string): Promise<Client> {
 }
 
 export async function getClient(context: UserContext, id: string): Promise<ClientResponse> {
-  return serializeClient(await findClient(context, id, { include: [OWNER_INCLUDE] }));
+  const [client] = await selectClients(context.user, { id, limit: 1 });
+  if (!client) throw new NotFoundError('Client', id);
+  return client;
 }
 
 export async function getVisibleClient(
@@ -61,14 +91,6 @@ export async function listClients(
   query: ListClientsQuery,
 ): Promise<Page<VisibleClientResponse>> {
   if (query.status) assertPermission(user, 'client.readStatus');
-  const where = buildWhere(
-    [buildClientScope(user), buildSearchCondition(listSearchColumns(user), query.search)],
-    { status: query.status },
-  );
-  const page = await findPage(
-    Client,
-    { where, include: [OWNER_INCLUDE], keyset: CLIENT_KEYSET },
-    query,
-  );
-  return mapPage(page, (client) => selectVisibleFields(user, serializeClient(client)));
+  const page = createPage(await selectClients(user, query), CLIENT_KEYSET, query.limit);
+  return mapPage(page, (client) => selectVisibleFields(user, client));
 }

@@ -1,15 +1,16 @@
-import { literal, type FindOptions, type Includeable } from 'sequelize';
+import type { FindOptions } from 'sequelize';
 import type { Actor, UserContext } from '../../context.ts';
 import { Contract } from '../../db/models/Contract.ts';
-import { buildSearchCondition, buildWhere } from '../../db/sql.ts';
+import { buildEqualityConditions, buildWhere, queryRows } from '../../db/sql.ts';
 import { WRITE_LOCK } from '../../db/transaction.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { calculateContractProfit, calculateTermTotals } from '../../domain/profit.ts';
 import { dateField, idField } from '../../http/fields.ts';
 import {
+  buildCursorCondition,
+  buildOrderClause,
   createNewestFirstKeyset,
-  findPage,
-  mapPage,
+  createPage,
   type Keyset,
   type Page,
 } from '../../http/paging.ts';
@@ -19,46 +20,46 @@ import { getBillingDetail } from './billing.ts';
 import { buildExpiringCondition, getRenewalDetail } from './renewalQueries.ts';
 import type { ContractDetailResponse, ContractResponse, ListContractsQuery } from './schemas.ts';
 import { buildContractScope } from './scope.ts';
+import { buildContractSearchCondition } from './search.ts';
 
-const CONTRACT_KEYSET = createNewestFirstKeyset('"Contract"', 'createdAt');
-const END_DATE_KEYSET: Keyset<Contract> = {
+const CONTRACT_KEYSET = createNewestFirstKeyset('contracts', 'createdAt');
+const END_DATE_KEYSET: Keyset<ContractResponse> = {
   direction: 'ASC',
   columns: [
-    { sql: '"Contract".end_date', field: 'endDate', schema: dateField },
-    { sql: '"Contract".id', field: 'id', schema: idField },
+    { sql: 'contracts.end_date', field: 'endDate', schema: dateField },
+    { sql: 'contracts.id', field: 'id', schema: idField },
   ],
 };
 
-/** A store or a parent outside the user's scope is not joined, so the contract appears to have none. */
-function buildNameIncludes(user: Actor): Includeable[] {
-  return [
-    { association: 'client', attributes: ['name'] },
-    { association: 'partner', attributes: ['name'] },
-    {
-      association: 'store',
-      attributes: ['id', 'name'],
-      where: literal(buildStoreScope(user, 'store')),
-      required: false,
-    },
-    {
-      association: 'parent',
-      attributes: ['id', 'number'],
-      where: literal(buildContractScope(user, 'parent')),
-      required: false,
-    },
-  ];
-}
-
-function serializeContract(contract: Contract): ContractResponse {
-  return {
-    ...contract.get(),
-    clientName: contract.client.name,
-    partnerName: contract.partner?.name ?? null,
-    storeId: contract.store?.id ?? null,
-    storeName: contract.store?.name ?? null,
-    parentId: contract.parent?.id ?? null,
-    parentNumber: contract.parent?.number ?? null,
-  };
+/**
+ * Raw SQL because a parent can have thousands of children. A store or a parent outside the user's
+ * scope is not joined, so the contract appears to have none.
+ */
+function selectContracts(
+  user: Actor,
+  conditions: string[],
+  { order = 'contracts.number', limit }: { order?: string; limit?: number } = {},
+): Promise<ContractResponse[]> {
+  return queryRows(
+    `SELECT contracts.id, contracts.number, clients.id AS "clientId", clients.name AS "clientName",
+       stores.id AS "storeId", stores.name AS "storeName", parent.id AS "parentId",
+       parent.number AS "parentNumber", partners.id AS "partnerId", partners.name AS "partnerName",
+       contracts.start_date AS "startDate", contracts.end_date AS "endDate", contracts.cycle,
+       contracts.client_fee_cents AS "clientFeeCents", contracts.payable_cents AS "payableCents",
+       contracts.partner_share_pct::float8 AS "partnerSharePct",
+       contracts.payment_term_days AS "paymentTermDays",
+       contracts.first_billing_month AS "firstBillingMonth", contracts.status,
+       contracts.created_by AS "createdBy", contracts.created_at AS "createdAt",
+       contracts.updated_at AS "updatedAt"
+     FROM contracts
+     JOIN clients ON clients.id = contracts.client_id
+     LEFT JOIN partners ON partners.id = contracts.partner_id
+     LEFT JOIN stores ON stores.id = contracts.store_id AND ${buildStoreScope(user, 'stores')}
+     LEFT JOIN contracts AS parent
+       ON parent.id = contracts.parent_id AND ${buildContractScope(user, 'parent')}
+     WHERE ${[buildContractScope(user, 'contracts'), ...conditions].join(' AND ')}
+     ORDER BY ${order} LIMIT ${limit ?? 'ALL'}`,
+  );
 }
 
 function omitCompanyProfit(detail: ContractDetailResponse): ContractDetailResponse {
@@ -73,7 +74,7 @@ function omitCompanyProfit(detail: ContractDetailResponse): ContractDetailRespon
 export async function findContract(
   context: UserContext,
   id: string,
-  options: FindOptions = {},
+  options: Pick<FindOptions, 'lock'> = {},
 ): Promise<Contract> {
   const contract = await Contract.findOne({
     ...options,
@@ -92,17 +93,18 @@ export async function getContractDetail(
   id: string,
 ): Promise<ContractDetailResponse> {
   const { user } = context;
-  const contract = await findContract(context, id, { include: buildNameIncludes(user) });
-  const children = await Contract.findAll({
-    where: buildWhere([buildContractScope(user)], { parentId: id }),
-    include: buildNameIncludes(user),
-    order: ['number'],
-  });
+  const contract = await findContract(context, id);
+  const [fields] = await selectContracts(user, buildEqualityConditions({ 'contracts.id': id }));
+  if (!fields) throw new NotFoundError('Contract', id);
+  const children = await selectContracts(
+    user,
+    buildEqualityConditions({ 'contracts.parent_id': id }),
+  );
   const detail = {
-    ...serializeContract(contract),
+    ...fields,
     ...(await getBillingDetail(context, contract)),
     ...(await getRenewalDetail(user, contract)),
-    children: children.map(serializeContract),
+    children,
     profit: calculateContractProfit(contract),
     totals: calculateTermTotals([
       contract,
@@ -116,26 +118,21 @@ export async function listContracts(
   { user, today }: UserContext,
   query: ListContractsQuery,
 ): Promise<Page<ContractResponse>> {
-  const where = buildWhere(
-    [
-      buildContractScope(user),
-      buildSearchCondition(
-        ['"Contract".number_key', 'client.name_key', 'store.name_key'],
-        query.search,
-      ),
-      query.canBeParent ? `parent.id IS NULL AND "Contract".status <> 'voided'` : 'TRUE',
-      query.expiring ? buildExpiringCondition(today, user) : 'TRUE',
-    ],
-    { status: query.status, clientId: query.clientId, '$store.id$': query.storeId },
-  );
-  const page = await findPage(
-    Contract,
-    {
-      where,
-      include: buildNameIncludes(user),
-      keyset: query.expiring ? END_DATE_KEYSET : CONTRACT_KEYSET,
-    },
-    query,
-  );
-  return mapPage(page, serializeContract);
+  const keyset: Keyset<ContractResponse> = query.expiring ? END_DATE_KEYSET : CONTRACT_KEYSET;
+  const conditions = [
+    buildContractSearchCondition(user, query.search),
+    buildCursorCondition(keyset, query.cursor),
+    query.canBeParent ? `parent.id IS NULL AND contracts.status <> 'voided'` : 'TRUE',
+    query.expiring ? buildExpiringCondition(today, user) : 'TRUE',
+    ...buildEqualityConditions({
+      'contracts.status': query.status,
+      'contracts.client_id': query.clientId,
+      'stores.id': query.storeId,
+    }),
+  ];
+  const rows = await selectContracts(user, conditions, {
+    order: buildOrderClause(keyset),
+    limit: query.limit + 1,
+  });
+  return createPage(rows, keyset, query.limit);
 }

@@ -19,11 +19,11 @@ type RenewalDetail = Pick<
  */
 export function buildExpiringCondition(today: string, user?: Actor): string {
   const lastDate = addDaysToDate(today, EXPIRING_LEAD_DAYS);
-  return `"Contract".status = 'active'
-    AND "Contract".end_date BETWEEN ${escapeValue(today)} AND ${escapeValue(lastDate)}
+  return `contracts.status = 'active'
+    AND contracts.end_date BETWEEN ${escapeValue(today)} AND ${escapeValue(lastDate)}
     AND NOT EXISTS (
       SELECT FROM contracts AS renewal
-      WHERE renewal.renewed_from_id = "Contract".id AND renewal.status <> 'voided'
+      WHERE renewal.renewed_from_id = contracts.id AND renewal.status <> 'voided'
         AND ${user ? buildContractScope(user, 'renewal') : 'TRUE'})`;
 }
 

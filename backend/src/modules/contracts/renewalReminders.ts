@@ -27,7 +27,7 @@ function claimDueReminders(today: string): Promise<Reminder[]> {
        INSERT INTO renewal_reminders (contract_id, end_date, lead_days)
        SELECT id, end_date, CASE WHEN end_date - $today::date <= ${FINAL_REMINDER_LEAD_DAYS}
          THEN ${FINAL_REMINDER_LEAD_DAYS} ELSE ${EXPIRING_LEAD_DAYS} END
-       FROM contracts AS "Contract" WHERE ${buildExpiringCondition(today)} ORDER BY id
+       FROM contracts WHERE ${buildExpiringCondition(today)} ORDER BY id
        ON CONFLICT DO NOTHING RETURNING contract_id)
      SELECT contracts.id AS "contractId", contracts.number, contracts.end_date AS "endDate",
        clients.name AS "clientName", clients.owner_id AS "ownerId"

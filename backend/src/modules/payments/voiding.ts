@@ -6,7 +6,7 @@ import { updateAuditedRecord } from '../audit/writer.ts';
 import { lockBill } from '../bills/queries.ts';
 import type { PaymentResponse } from '../bills/schemas.ts';
 import { assertMonthOpen } from '../periods/lock.ts';
-import { findPayment, serializePayment } from './queries.ts';
+import { findPayment, getPayment } from './queries.ts';
 
 /** A bill's lock also guards its payments. */
 export async function lockBillOfPayment(context: UserContext, paymentId: string): Promise<Bill> {
@@ -39,5 +39,5 @@ export async function voidPayment(
     { paidCents: bill.paidCents - payment.amountCents },
     { action: 'payment_voided', reason },
   );
-  return serializePayment(context.user, payment);
+  return getPayment(context, paymentId);
 }

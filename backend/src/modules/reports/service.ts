@@ -25,7 +25,7 @@ export async function getReport(month: string): Promise<ReportResponse> {
   const dailyAmounts = await queryRows<MonthAmount>(
     `SELECT to_char(paid_on, 'YYYY-MM') AS month, kind, sum(amount_cents)::bigint AS "amountCents"
      FROM payments WHERE NOT voided AND paid_on BETWEEN $firstDay AND $lastDay
-     GROUP BY paid_on, kind`,
+     GROUP BY kind, paid_on`,
     { firstDay: getFirstDayOfMonth(firstMonth), lastDay: getLastDayOfMonth(month) },
   );
   return {

@@ -35,19 +35,23 @@ export function selectLineTotals(
   query: StatementQuery,
 ): Promise<(LineTotal & { partnerId: string | null })[]> {
   const partnerId = query.kind === 'partner_share' ? 'partner_id' : 'NULL::uuid';
+  // The inner sums are per day, so that one date is formatted per day and not per row.
   return queryRows(
-    `SELECT 'bill' AS type, period_month AS month, ${partnerId} AS "partnerId",
-       sum(amount_cents)::bigint AS "amountCents"
-     ${buildSource(user, query, 'bills')} AND period_month <= $month
-     GROUP BY period_month, ${partnerId}
-     UNION ALL
-     SELECT 'payment', to_char(paid_on, 'YYYY-MM'), ${partnerId}, sum(amount_cents)::bigint
-     ${buildSource(user, query, 'payments')} AND paid_on <= $lastDay
-     GROUP BY paid_on, ${partnerId}
-     UNION ALL
-     SELECT 'write_off', to_char(written_off_on, 'YYYY-MM'), ${partnerId}, sum(written_off_cents)::bigint
-     ${buildSource(user, query, 'bills')} AND written_off_on <= $lastDay
-     GROUP BY written_off_on, ${partnerId}`,
+    `SELECT type, month, "partnerId", sum(cents)::bigint AS "amountCents"
+     FROM (
+       SELECT 'bill', period_month, ${partnerId}, sum(amount_cents)
+       ${buildSource(user, query, 'bills')} AND period_month <= $month
+       GROUP BY ${partnerId}, period_month
+       UNION ALL
+       SELECT 'payment', to_char(paid_on, 'YYYY-MM'), ${partnerId}, sum(amount_cents)
+       ${buildSource(user, query, 'payments')} AND paid_on <= $lastDay
+       GROUP BY ${partnerId}, paid_on
+       UNION ALL
+       SELECT 'write_off', to_char(written_off_on, 'YYYY-MM'), ${partnerId}, sum(written_off_cents)
+       ${buildSource(user, query, 'bills')} AND written_off_on <= $lastDay
+       GROUP BY ${partnerId}, written_off_on
+     ) AS totals (type, month, "partnerId", cents)
+     GROUP BY type, month, "partnerId"`,
     { month: query.month, lastDay: getLastDayOfMonth(query.month) },
   );
 }
