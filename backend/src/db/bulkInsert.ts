@@ -7,7 +7,14 @@ import type {
 import { queryRows } from './sql.ts';
 
 /** Small enough that serializing a chunk does not delay other requests. */
-const CHUNK_ROW_COUNT = 5_000;
+const CHUNK_ROW_COUNT = 2_000;
+
+/** Splits `rows` into the chunks that one INSERT statement each carries. */
+export function* splitIntoChunks<Row>(rows: Row[]): Generator<Row[]> {
+  for (let offset = 0; offset < rows.length; offset += CHUNK_ROW_COUNT) {
+    yield rows.slice(offset, offset + CHUNK_ROW_COUNT);
+  }
+}
 
 function getDefaultValue({ defaultValue }: ModelAttributeColumnOptions): unknown {
   return typeof defaultValue === 'function' ? defaultValue() : defaultValue;
@@ -29,12 +36,11 @@ export async function insertRows<Row extends Model>(
     return values;
   }
 
-  for (let offset = 0; offset < rows.length; offset += CHUNK_ROW_COUNT) {
-    const chunk = rows.slice(offset, offset + CHUNK_ROW_COUNT).map(convertToColumnValues);
+  for (const chunk of splitIntoChunks(rows)) {
     await queryRows(
       `INSERT INTO ${model.tableName} (${columns})
        SELECT ${columns} FROM json_populate_recordset(NULL::${model.tableName}, $json)`,
-      { json: JSON.stringify(chunk) },
+      { json: JSON.stringify(chunk.map(convertToColumnValues)) },
     );
   }
 }

@@ -14,7 +14,7 @@ import type { BillFilter } from './schemas.ts';
 import { resolveBillSearch } from './search.ts';
 import { BILL_KEYSET, buildBillPageQuery, type BillSummary } from './sql.ts';
 
-export const EXPORT_BATCH_ROW_COUNT = 5_000;
+export const EXPORT_BATCH_ROW_COUNT = 2_000;
 
 const KIND_LABELS: Record<BillKind, Record<Language, string>> = {
   receivable: { en: 'Client receivable', zh: '客户应收' },

@@ -1,8 +1,7 @@
 import { v7 as createUuid } from 'uuid';
 import type { ServiceContext } from '../../context.ts';
 import { acquireAdvisoryLock } from '../../db/advisoryLock.ts';
-import { insertRows } from '../../db/bulkInsert.ts';
-import { Bill } from '../../db/models/Bill.ts';
+import { splitIntoChunks } from '../../db/bulkInsert.ts';
 import { queryRows } from '../../db/sql.ts';
 import { countMonthsBetween, getMonthOfDate } from '../../domain/calendar.ts';
 import { sumField } from '../../domain/cashFlow.ts';
@@ -80,6 +79,31 @@ export async function previewGeneration(
   };
 }
 
+/** Unlike `insertRows`, it sends `sharedValues` once and no column name per row. */
+async function insertBills(
+  bills: MissingBill[],
+  sharedValues: { month: string; generationId: string; now: Date },
+): Promise<void> {
+  await queryRows(
+    `INSERT INTO bills (period_month, generation_id, created_at, updated_at,
+       id, contract_id, client_id, due_date, kind, amount_cents, partner_id, share_basis)
+     SELECT $month, $generationId, $now, $now, *
+     FROM unnest($ids::uuid[], $contractIds::uuid[], $clientIds::uuid[], $dueDates::date[],
+       $kinds::text[], $amounts::bigint[], $partnerIds::uuid[], $shareBases::jsonb[])`,
+    {
+      ...sharedValues,
+      ids: bills.map(() => createUuid()),
+      contractIds: bills.map(({ contract }) => contract.id),
+      clientIds: bills.map(({ contract }) => contract.clientId),
+      dueDates: bills.map(({ dueDate }) => dueDate),
+      kinds: bills.map(({ amount }) => amount.kind),
+      amounts: bills.map(({ amount }) => amount.amountCents),
+      partnerIds: bills.map(({ amount }) => amount.partnerId),
+      shareBases: bills.map(({ amount }) => amount.shareBasis),
+    },
+  );
+}
+
 export async function generateBills(
   context: ServiceContext,
   month: string,
@@ -92,19 +116,9 @@ export async function generateBills(
   const generationId = createUuid();
   // IDs increase in this order, so the bill list shows the newest contract first.
   bills.sort((first, second) => first.contract.id.localeCompare(second.contract.id));
-  await insertRows(
-    Bill,
-    bills.map(({ contract, dueDate, amount }) => ({
-      contractId: contract.id,
-      clientId: contract.clientId,
-      periodMonth: month,
-      dueDate,
-      generationId,
-      createdAt: context.now,
-      updatedAt: context.now,
-      ...amount,
-    })),
-  );
+  for (const chunk of splitIntoChunks(bills)) {
+    await insertBills(chunk, { month, generationId, now: context.now });
+  }
   await writeAuditEvents(context, [
     {
       recordType: 'BillGeneration',

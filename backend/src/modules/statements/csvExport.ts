@@ -1,6 +1,8 @@
+import { PassThrough } from 'node:stream';
 import type { Actor } from '../../context.ts';
+import { readInSnapshot } from '../../db/snapshot.ts';
 import { getFirstDayOfMonth, getLastDayOfMonth } from '../../domain/calendar.ts';
-import { getBalanceChangeCents } from '../../domain/statements.ts';
+import { calculateStatementFigures, getBalanceChangeCents } from '../../domain/statements.ts';
 import {
   createCsvStream,
   defineDateColumn,
@@ -10,8 +12,8 @@ import {
 } from '../../http/csv.ts';
 import type { FileResult } from '../../http/routeTypes.ts';
 import type { Counterparty } from '../balances/counterparty.ts';
-import type { StatementLine, StatementResponse } from './schemas.ts';
-import { getStatement } from './service.ts';
+import { selectLineBatches, selectLineTotals } from './queries.ts';
+import type { StatementLine, StatementQuery } from './schemas.ts';
 
 const ROW_LABELS = {
   opening: { en: 'Opening balance', zh: '期初余额' },
@@ -28,28 +30,28 @@ interface CsvRow extends Partial<Omit<StatementLine, 'type'>> {
   balanceCents: number;
 }
 
-function listRows({
-  month,
-  lines,
-  openingBalanceCents,
-  closingBalanceCents,
-}: StatementResponse): CsvRow[] {
-  let balanceCents = openingBalanceCents;
-  const rows: CsvRow[] = [
-    { type: 'opening', date: getFirstDayOfMonth(month), changeCents: 0, balanceCents },
-  ];
-  for (const line of lines) {
-    const changeCents = getBalanceChangeCents(line);
-    balanceCents += changeCents;
-    rows.push({ changeCents, balanceCents, ...line });
+async function* readRowBatches(user: Actor, query: StatementQuery): AsyncGenerator<CsvRow[]> {
+  const { month } = query;
+  const figures = calculateStatementFigures(await selectLineTotals(user, query), month);
+  let balanceCents = figures.openingBalanceCents;
+  yield [{ type: 'opening', date: getFirstDayOfMonth(month), changeCents: 0, balanceCents }];
+  for await (const lines of selectLineBatches(user, query)) {
+    const rows: CsvRow[] = [];
+    for (const line of lines) {
+      const changeCents = getBalanceChangeCents(line);
+      balanceCents += changeCents;
+      rows.push({ changeCents, balanceCents, ...line });
+    }
+    yield rows;
   }
-  rows.push({
-    type: 'closing',
-    date: getLastDayOfMonth(month),
-    changeCents: 0,
-    balanceCents: closingBalanceCents,
-  });
-  return rows;
+  yield [
+    {
+      type: 'closing',
+      date: getLastDayOfMonth(month),
+      changeCents: 0,
+      balanceCents: figures.closingBalanceCents,
+    },
+  ];
 }
 
 export function exportStatement(
@@ -69,12 +71,13 @@ export function exportStatement(
     defineMoneyColumn({ en: 'Balance', zh: '余额' }, (row) => row.balanceCents),
   ];
 
-  // One batch, read on one snapshot, so that the running balance ends at the closing balance.
-  async function* readBatches(): AsyncGenerator<CsvRow[]> {
-    yield listRows(await getStatement(user, counterparty, { month }));
-  }
-  return {
-    stream: createCsvStream(columns, readBatches(), user.language),
-    fileName: `statement-${month}.csv`,
-  };
+  const batches = readRowBatches(user, { ...counterparty, month });
+  const output = new PassThrough();
+  // One snapshot, so that the running balance ends at the closing balance. Backpressure is ignored,
+  // so that a slow download holds no database connection.
+  readInSnapshot(async () => {
+    for await (const chunk of createCsvStream(columns, batches, user.language)) output.write(chunk);
+    output.end();
+  }).catch((error: Error) => output.destroy(error));
+  return { stream: output, fileName: `statement-${month}.csv` };
 }

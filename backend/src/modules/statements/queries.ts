@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Actor } from '../../context.ts';
-import { queryRows } from '../../db/sql.ts';
+import { queryRowBatches } from '../../db/cursor.ts';
+import { escapeValue, queryRows } from '../../db/sql.ts';
 import { getFirstDayOfMonth, getLastDayOfMonth } from '../../domain/calendar.ts';
 import { STATEMENT_LINE_TYPES, type LineTotal } from '../../domain/statements.ts';
 import { dateField, idField } from '../../http/fields.ts';
@@ -56,27 +57,27 @@ export function selectLineTotals(
   );
 }
 
-/** Selects a page of the lines of `query.month` in date order; without `limit`, all of them. */
-export async function selectLines(
+/** Returns a query for a page of the lines of `query.month`; without `limit`, for all of them. */
+function buildLineQuery(
   user: Actor,
   query: StatementQuery,
-  { limit, cursor }: Partial<PageQuery>,
-): Promise<Page<StatementLine>> {
-  const { month } = query;
-  const rows = await queryRows<StatementLine>(
-    `SELECT lines.*, bills.period_month AS "periodMonth", contracts.number AS "contractNumber",
+  { limit, cursor }: Partial<PageQuery> = {},
+): string {
+  const firstDay = escapeValue(getFirstDayOfMonth(query.month));
+  const lastDay = escapeValue(getLastDayOfMonth(query.month));
+  return `SELECT lines.*, bills.period_month AS "periodMonth", contracts.number AS "contractNumber",
        stores.name AS "storeName"
      FROM (
        SELECT * FROM (
-         SELECT id, 'bill' AS type, $firstDay::date AS date, amount_cents AS "amountCents",
+         SELECT id, 'bill' AS type, ${firstDay}::date AS date, amount_cents AS "amountCents",
            '' AS reference, id AS "billId"
-         ${buildSource(user, query, 'bills')} AND period_month = $month
+         ${buildSource(user, query, 'bills')} AND period_month = ${escapeValue(query.month)}
          UNION ALL
          SELECT id, 'payment', paid_on, amount_cents, reference, bill_id
-         ${buildSource(user, query, 'payments')} AND paid_on BETWEEN $firstDay AND $lastDay
+         ${buildSource(user, query, 'payments')} AND paid_on BETWEEN ${firstDay} AND ${lastDay}
          UNION ALL
          SELECT id, 'write_off', written_off_on, written_off_cents, '', id
-         ${buildSource(user, query, 'bills')} AND written_off_on BETWEEN $firstDay AND $lastDay
+         ${buildSource(user, query, 'bills')} AND written_off_on BETWEEN ${firstDay} AND ${lastDay}
        ) AS lines
        WHERE ${buildCursorCondition(LINE_KEYSET, cursor)}
        ORDER BY ${buildOrderClause(LINE_KEYSET)} LIMIT ${limit ? limit + 1 : 'ALL'}
@@ -84,8 +85,21 @@ export async function selectLines(
      JOIN bills ON bills.id = lines."billId"
      JOIN contracts ON contracts.id = bills.contract_id
      LEFT JOIN stores ON stores.id = contracts.store_id AND ${buildStoreScope(user, 'stores')}
-     ORDER BY ${buildOrderClause(LINE_KEYSET)}`,
-    { month, firstDay: getFirstDayOfMonth(month), lastDay: getLastDayOfMonth(month) },
-  );
-  return createPage(rows, LINE_KEYSET, limit ?? rows.length);
+     ORDER BY ${buildOrderClause(LINE_KEYSET)}`;
+}
+
+export async function selectLinePage(
+  user: Actor,
+  query: StatementQuery,
+  pageQuery: PageQuery,
+): Promise<Page<StatementLine>> {
+  const rows = await queryRows<StatementLine>(buildLineQuery(user, query, pageQuery));
+  return createPage(rows, LINE_KEYSET, pageQuery.limit);
+}
+
+export function selectLineBatches(
+  user: Actor,
+  query: StatementQuery,
+): AsyncGenerator<StatementLine[]> {
+  return queryRowBatches(buildLineQuery(user, query));
 }
