@@ -7,7 +7,7 @@ import type {
 import { queryRows } from './sql.ts';
 
 /** Small enough that serializing a chunk does not delay other requests. */
-const CHUNK_ROW_COUNT = 2_000;
+export const CHUNK_ROW_COUNT = 2_000;
 
 /** Splits `rows` into the chunks that one INSERT statement each carries. */
 export function* splitIntoChunks<Row>(rows: Row[]): Generator<Row[]> {

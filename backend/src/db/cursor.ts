@@ -1,6 +1,6 @@
 import { queryRows } from './sql.ts';
 
-const FETCH_ROW_COUNT = 1_000;
+export const FETCH_ROW_COUNT = 1_000;
 
 /** Yields the rows of `sql` in batches. A transaction is required, and may call this only once. */
 export async function* queryRowBatches<Row extends object>(sql: string): AsyncGenerator<Row[]> {

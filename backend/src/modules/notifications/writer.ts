@@ -1,8 +1,7 @@
-import { Op } from 'sequelize';
 import type { ServiceContext } from '../../context.ts';
 import { insertRows } from '../../db/bulkInsert.ts';
 import { Notification, type NotificationTranslations } from '../../db/models/Notification.ts';
-import { User } from '../../db/models/User.ts';
+import { queryRows } from '../../db/sql.ts';
 import type { NotificationTargetType, NotificationType, Role } from '../../domain/enums.ts';
 
 export interface Recipients {
@@ -25,11 +24,10 @@ export async function listRecipientIds({
   roles = [],
   userIds = [],
 }: Recipients): Promise<string[]> {
-  const users = await User.findAll({
-    attributes: ['id'],
-    where: { active: true, [Op.or]: [{ role: roles }, { id: userIds }] },
-    raw: true,
-  });
+  const users = await queryRows<{ id: string }>(
+    'SELECT id FROM users WHERE active AND (role = ANY ($roles) OR id = ANY ($userIds))',
+    { roles, userIds },
+  );
   return users.map(({ id }) => id);
 }
 

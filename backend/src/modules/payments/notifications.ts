@@ -1,5 +1,5 @@
 import type { ServiceContext } from '../../context.ts';
-import { Contract } from '../../db/models/Contract.ts';
+import { queryRow } from '../../db/sql.ts';
 import type { Language } from '../../domain/enums.ts';
 import { formatCurrency } from '../../domain/moneyFormat.ts';
 import type { BillResponse } from '../bills/schemas.ts';
@@ -26,10 +26,10 @@ export async function notifyPaymentRecorded(
   bill: BillResponse,
   amountCents: number,
 ): Promise<void> {
-  const { createdBy } = await Contract.findByPk(bill.contractId, {
-    attributes: ['createdBy'],
-    rejectOnEmpty: true,
-  });
+  const { createdBy } = await queryRow<{ createdBy: string }>(
+    'SELECT created_by AS "createdBy" FROM contracts WHERE id = $contractId',
+    { contractId: bill.contractId },
+  );
   const titles = composePaymentTitles(context, bill, amountCents);
   const body = `${bill.clientName} · ${bill.contractNumber} · ${bill.periodMonth}`;
 
