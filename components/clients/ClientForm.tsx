@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { FormScreen } from '@/components/form/FormScreen';
+import { optionalPhoneField } from '@/components/form/optionalPhoneField';
 import { RecordField } from '@/components/form/RecordField';
 import { TextField } from '@/components/form/TextField';
 import { UserPicker } from '@/components/users/UserPicker';
@@ -9,27 +10,20 @@ import { useCurrentUser, useHasPermission } from '@/context/CurrentUserContext';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import type { Write } from '@/hooks/useWrite';
 import type { Client } from '@/services/api/clients';
+import type { BodyOf } from '@/services/api/types';
 import {
   nameField,
+  optionalNameField,
   optionalNoteField,
   phoneField,
   pickedIdField,
   toPickedRecord,
 } from '@/utils/formFields';
 
-const clientSchema = z.object({
-  name: nameField,
-  contactName: nameField,
-  contactPhone: phoneField,
-  address: nameField,
-  notes: optionalNoteField,
-  ownerId: pickedIdField,
-});
-
 interface ClientFormProps {
   /** Undefined for a new client. */
   client?: Client;
-  write: Write<z.output<typeof clientSchema>, Client>;
+  write: Write<BodyOf<'createClient'>, Client>;
   onSuccess: (client: Client) => void;
 }
 
@@ -37,9 +31,20 @@ export function ClientForm({ client, write, onSuccess }: ClientFormProps): React
   const { t } = useTranslation();
   const user = useCurrentUser();
   const canPickOwner = useHasPermission('user.write');
+  // An imported client lacks these, and can be edited before anyone knows them.
+  const isContactRequired = client?.contactName !== '';
+  const isPhoneRequired = client?.contactPhone !== '';
+  const isAddressRequired = client?.address !== '';
   const form = useSubmitForm({
     draftKey: `client/${client?.id ?? 'new'}`,
-    schema: clientSchema,
+    schema: z.object({
+      name: nameField,
+      contactName: isContactRequired ? nameField : optionalNameField,
+      contactPhone: isPhoneRequired ? phoneField : optionalPhoneField,
+      address: isAddressRequired ? nameField : optionalNameField,
+      notes: optionalNoteField,
+      ownerId: pickedIdField,
+    }),
     defaultValues: {
       name: client?.name ?? '',
       contactName: client?.contactName ?? '',
@@ -63,15 +68,25 @@ export function ClientForm({ client, write, onSuccess }: ClientFormProps): React
       submitLabel={t('common.save')}
     >
       <TextField control={control} name="name" label={t('clients.name')} isRequired />
-      <TextField control={control} name="contactName" label={t('clients.contactName')} isRequired />
+      <TextField
+        control={control}
+        name="contactName"
+        label={t('clients.contactName')}
+        isRequired={isContactRequired}
+      />
       <TextField
         control={control}
         name="contactPhone"
         type="phone"
         label={t('clients.contactPhone')}
-        isRequired
+        isRequired={isPhoneRequired}
       />
-      <TextField control={control} name="address" label={t('clients.address')} isRequired />
+      <TextField
+        control={control}
+        name="address"
+        label={t('clients.address')}
+        isRequired={isAddressRequired}
+      />
       {canPickOwner && (
         <RecordField
           control={control}

@@ -7,7 +7,11 @@ import { usePartner, useUpdatePartner } from '@/hooks/usePartners';
 import type { Partner } from '@/services/api/partners';
 
 function EditPartnerForm({ partner }: { partner: Partner }): ReactNode {
-  return <PartnerForm partner={partner} write={useUpdatePartner(partner)} />;
+  const update = useUpdatePartner(partner);
+  // The server refuses an empty contactPhone, so it is omitted while an imported partner lacks one.
+  const send: typeof update.send = (values, attempt) =>
+    update.send({ ...values, contactPhone: values.contactPhone || undefined }, attempt);
+  return <PartnerForm partner={partner} write={{ ...update, send }} />;
 }
 
 export default function EditPartnerScreen(): ReactNode {

@@ -8,7 +8,19 @@ import type { Client } from '@/services/api/clients';
 import { navigateBack } from '@/utils/navigation';
 
 function EditClientForm({ client }: { client: Client }): ReactNode {
-  return <ClientForm client={client} write={useUpdateClient(client)} onSuccess={navigateBack} />;
+  const update = useUpdateClient(client);
+  // The server refuses empty values, so the fields that an imported client still lacks are omitted.
+  const send: typeof update.send = (values, attempt) =>
+    update.send(
+      {
+        ...values,
+        contactName: values.contactName || undefined,
+        contactPhone: values.contactPhone || undefined,
+        address: values.address || undefined,
+      },
+      attempt,
+    );
+  return <ClientForm client={client} write={{ ...update, send }} onSuccess={navigateBack} />;
 }
 
 export default function EditClientScreen(): ReactNode {
