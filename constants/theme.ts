@@ -57,7 +57,7 @@ export const sizes = { touchTarget: 44, control: 48, menuRow: 56 } as const;
 export const cardShadow = '0 1px 2px rgba(0, 0, 0, 0.08)';
 
 export const typography = {
-  largeTitle: { fontSize: 28, fontWeight: '700' },
+  largeTitle: { fontSize: 28, fontWeight: '700', letterSpacing: -0.6 },
   title: { fontSize: 20, fontWeight: '700' },
   heading: { fontSize: 17, fontWeight: '600' },
   body: { fontSize: 16 },
@@ -66,4 +66,5 @@ export const typography = {
   secondary: { fontSize: 14, color: colors.textSecondary },
   caption: { fontSize: 13, color: colors.textSecondary },
   badge: { fontSize: 12, fontWeight: '600' },
+  iconLabel: { fontSize: 11, lineHeight: 16 },
 } as const;

@@ -48,6 +48,24 @@ test('records one transfer for 30 stores in five taps', async ({ openApp, connec
   await expectValue(page, 'Received', '¥300,000.00');
 });
 
+for (const [amount, expectedError] of [
+  ['100.005', 'Use at most two decimal places.'],
+  ['10,500', 'That is ¥500.00 more than the ¥10,000.00 outstanding.'],
+]) {
+  test(`shows the error of the transfer amount ${amount} before Save`, async ({
+    openApp,
+    connectApi,
+  }) => {
+    await billPreviousMonth(await connectApi('admin'));
+    const page = await openApp('finance');
+    await pickOption(page, 'Record transfer', 'Sample Foods');
+
+    await fillFields(page, { Amount: amount });
+
+    await expectText(page, expectedError);
+  });
+}
+
 test("opens a client's statement from its aged balance", async ({ openApp, connectApi }) => {
   await billPreviousMonth(await connectApi('admin'));
   const page = await openApp('finance');

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TransferFields } from '@/components/bills/TransferFields';
 import { FormScreen } from '@/components/form/FormScreen';
-import { TextField } from '@/components/form/TextField';
 import { PlaceholderScreen } from '@/components/shared/PlaceholderScreen';
 import { AllocationCard } from '@/components/transfer/AllocationCard';
+import { TransferAmountField } from '@/components/transfer/TransferAmountField';
 import { createTransferSchema } from '@/components/transfer/transferSchema';
 import { Card } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
@@ -59,13 +59,8 @@ function TransferForm({
           message={t('balances.transfer.limitNotice', { limit: bills.length })}
         />
       )}
-      <TextField
-        control={control}
-        name="amountCents"
-        type="decimal"
-        label={t('bills.amount')}
-        isRequired
-      />
+      {billCount === 0 && <Notice message={t('balances.transfer.nothingUnpaid')} />}
+      <TransferAmountField control={control} unpaidBills={unpaidBills} />
       <TransferFields control={control} />
       {bills.length > 0 && <AllocationCard control={control} bills={bills} />}
     </FormScreen>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Columns } from '@/components/ui/Columns';
+import { ConfirmationButtons } from '@/components/ui/ConfirmationButtons';
 import { Dialog } from '@/components/ui/Dialog';
 import { useQueueEntries } from '@/context/StageQueueContext';
 import { signOut } from '@/hooks/useAccount';
@@ -26,14 +26,9 @@ export function SignOutButton(): ReactNode {
           title={t('stores.queue.signOutTitle')}
           onClose={() => setIsConfirming(false)}
           footer={
-            <Columns minColumnWidth={90}>
-              <Button
-                variant="outline"
-                label={t('common.cancel')}
-                onPress={() => setIsConfirming(false)}
-              />
+            <ConfirmationButtons onCancel={() => setIsConfirming(false)}>
               <Button variant="danger" label={t('account.signOut')} onPress={signOut} />
-            </Columns>
+            </ConfirmationButtons>
           }
         >
           <AppText>

@@ -5,8 +5,7 @@ import { StatusBadge } from '@/components/shared/StatusBadge';
 import { WriteButton } from '@/components/shared/WriteButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
-import { Divider } from '@/components/ui/Divider';
+import { CardActions } from '@/components/ui/CardActions';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { MoneyText } from '@/components/ui/MoneyText';
 import type { Balance } from '@/services/api/balances';
@@ -31,8 +30,7 @@ export function BalanceCard({ kind, balance, statementMonth }: BalanceCardProps)
         <MoneyText cents={balance.outstandingCents} variant="heading" />
       </InfoRow>
       <AgingBar aging={balance.aging} />
-      <Divider />
-      <Columns minColumnWidth={110}>
+      <CardActions>
         <Button
           variant="link"
           icon="document-text-outline"
@@ -45,7 +43,7 @@ export function BalanceCard({ kind, balance, statementMonth }: BalanceCardProps)
           label={t('balances.transfer.action')}
           onPress={() => openTransfer(kind, counterpartyId)}
         />
-      </Columns>
+      </CardActions>
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { RecordList } from '@/components/shared/RecordList';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { useBalanceList } from '@/hooks/useBalances';
 import { BalanceCard } from './BalanceCard';
+import { toBalanceRow } from './balanceRows';
 
 interface BalanceListProps {
   kind: BillKind;
@@ -19,10 +20,7 @@ export function BalanceList({ kind, statementMonth, header }: BalanceListProps):
   return (
     <RecordList
       query={query}
-      items={query.data?.items.map((balance) => ({
-        ...balance,
-        id: balance.counterpartyId ?? kind,
-      }))}
+      items={query.data?.items.map((balance) => toBalanceRow(kind, balance))}
       renderItem={(balance) => (
         <BalanceCard kind={kind} balance={balance} statementMonth={statementMonth} />
       )}

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BillKind } from '@domain/enums';
-import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { ToolbarButton } from '@/components/ui/ToolbarButton';
 import { spacing } from '@/constants/theme';
-import { CounterpartyButton } from './CounterpartyButton';
-import { openStatement } from './counterpartyLinks';
+import { StatementButton } from './StatementButton';
 
 interface ReconciliationToolbarProps {
   kind: BillKind;
@@ -32,14 +31,9 @@ export function ReconciliationToolbar({
     <View style={styles.toolbar}>
       <ChipGroup options={views} value={isGrouped} onChange={onGroupedChange} />
       <View style={styles.links}>
-        <CounterpartyButton
-          variant="link"
-          kind={kind}
-          label={t('statements.statement')}
-          onPick={(counterpartyId) => openStatement(statementMonth, kind, counterpartyId)}
-        />
-        <Button
-          variant="link"
+        <StatementButton kind={kind} month={statementMonth} />
+        <ToolbarButton
+          icon="lock-closed-outline"
           label={t('periods.title')}
           onPress={() => router.push('/month-close')}
         />
@@ -53,7 +47,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.small,
   },
-  links: { flexDirection: 'row', gap: spacing.gutter },
+  links: { flexDirection: 'row', gap: spacing.cardGap },
 });

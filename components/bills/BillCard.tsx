@@ -7,8 +7,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { MoneyText } from '@/components/ui/MoneyText';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import type { Bill } from '@/services/api/bills';
 import { formatMoney, formatShortDate, joinDetails } from '@/utils/format';
 import { ReceivableStatusLine } from './ReceivableStatusLine';
@@ -44,9 +45,7 @@ export function BillCard({ bill, showsKind, children }: BillCardProps): ReactNod
             t('bills.dueOn', { date: formatShortDate(bill.dueDate) }),
           )}
         </AppText>
-        <View style={styles.track}>
-          <View style={[styles.progress, { width: `${paidPct}%` }]} />
-        </View>
+        <ProgressBar percent={paidPct} color={colors.success} />
         <InfoRow label={`${t(`bills.totals.${bill.kind}.paid`)} ${formatMoney(bill.paidCents)}`}>
           <MoneyText cents={bill.amountCents} variant="heading" />
         </InfoRow>
@@ -61,11 +60,4 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.small },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   title: { flex: 1 },
-  track: {
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
-  progress: { height: '100%', backgroundColor: colors.success },
 });

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '@/components/shared/StatusBadge';
 import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Divider';
-import { InfoRow } from '@/components/ui/InfoRow';
 import { MoneyText } from '@/components/ui/MoneyText';
 import type { Bill } from '@/services/api/bills';
 import { formatDate } from '@/utils/format';
@@ -16,30 +16,30 @@ export function BillInfoCard({ bill }: { bill: Bill }): ReactNode {
   const isClientInTitle = useBillTitle(bill) === bill.clientName;
   return (
     <Card title={t(`bills.kinds.${bill.kind}`)} accessory={<StatusBadge status={bill.status} />}>
-      <InfoRow
+      <DetailRow
         label={t('contracts.contract')}
         onPress={() => router.push(`/contracts/${bill.contractId}`)}
       >
         {bill.contractNumber}
-      </InfoRow>
-      {!isClientInTitle && <InfoRow label={t('bills.client')}>{bill.clientName}</InfoRow>}
-      {bill.storeName !== null && <InfoRow label={t('bills.store')}>{bill.storeName}</InfoRow>}
-      <InfoRow label={t('bills.dueDate')}>{formatDate(bill.dueDate)}</InfoRow>
-      <InfoRow label={t(`bills.totals.${bill.kind}.due`)}>
+      </DetailRow>
+      {!isClientInTitle && <DetailRow label={t('clients.client')}>{bill.clientName}</DetailRow>}
+      {bill.storeName !== null && <DetailRow label={t('stores.store')}>{bill.storeName}</DetailRow>}
+      <DetailRow label={t('bills.dueDate')}>{formatDate(bill.dueDate)}</DetailRow>
+      <DetailRow label={t(`bills.totals.${bill.kind}.due`)}>
         <MoneyText cents={bill.amountCents} />
-      </InfoRow>
-      <InfoRow label={t(`bills.totals.${bill.kind}.paid`)}>
+      </DetailRow>
+      <DetailRow label={t(`bills.totals.${bill.kind}.paid`)}>
         <MoneyText cents={bill.paidCents} />
-      </InfoRow>
+      </DetailRow>
       {bill.writtenOffOn !== null && (
-        <InfoRow label={t('bills.writeOff.writtenOffOn', { date: bill.writtenOffOn })}>
+        <DetailRow label={t('bills.writeOff.writtenOffOn', { date: bill.writtenOffOn })}>
           <MoneyText cents={bill.writtenOffCents} />
-        </InfoRow>
+        </DetailRow>
       )}
       <Divider />
-      <InfoRow label={t(`bills.totals.${bill.kind}.outstanding`)}>
+      <DetailRow label={t(`bills.totals.${bill.kind}.outstanding`)}>
         <MoneyText cents={bill.balanceCents} variant="title" />
-      </InfoRow>
+      </DetailRow>
       <ReceivableStatusLine bill={bill} />
     </Card>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
+import { bindWriteValues } from '@/components/modals/bindWriteValues';
 import { FormModal } from '@/components/modals/FormModal';
 import { RecordSummary } from '@/components/modals/RecordSummary';
 import { QueryPlaceholder } from '@/components/shared/QueryPlaceholder';
@@ -11,9 +12,6 @@ import { useGenerateBills, useGenerationPreview } from '@/hooks/useBills';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import type { GenerationPreview } from '@/services/api/bills';
 import { formatMonth } from '@/utils/format';
-import { monthField } from '@/utils/formFields';
-
-const generationSchema = z.object({ month: monthField });
 
 interface GenerateBillsModalProps {
   month: string;
@@ -41,9 +39,10 @@ export function GenerateBillsModal({ month, onClose }: GenerateBillsModalProps):
   const previewQuery = useGenerationPreview(month);
   const form = useSubmitForm({
     draftKey: `bills/generate/${month}`,
-    schema: generationSchema,
-    defaultValues: { month },
-    write: useGenerateBills(),
+    // `month` is not a form value, because the dialog has no field that could show its error.
+    schema: z.object({}),
+    defaultValues: {},
+    write: bindWriteValues(useGenerateBills(), { month }),
     successMessage: ({ createdCount }) => t('bills.generated', { count: createdCount }),
     onSuccess: onClose,
   });

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { WriteButton } from '@/components/shared/WriteButton';
-import { Columns } from '@/components/ui/Columns';
-import { colors, spacing } from '@/constants/theme';
+import { CardActions } from '@/components/ui/CardActions';
 import { useHasPermission } from '@/context/CurrentUserContext';
 import type { Bill } from '@/services/api/bills';
 import { usePaymentDialog } from './usePaymentDialog';
@@ -15,24 +13,17 @@ export function PaymentButtons({ bill }: { bill: Bill }): ReactNode {
   const { openDialog } = usePaymentDialog();
   if (!canPay || bill.balanceCents === 0) return null;
   return (
-    <View style={styles.row}>
-      <Columns minColumnWidth={100}>
-        <WriteButton
-          variant="link"
-          label={t('bills.settle')}
-          onPress={() => openDialog('settle', bill.id)}
-        />
-        <WriteButton
-          variant="link"
-          label={t('bills.recordPayment')}
-          onPress={() => openDialog('payment', bill.id)}
-        />
-      </Columns>
-    </View>
+    <CardActions>
+      <WriteButton
+        variant="link"
+        label={t('bills.settle')}
+        onPress={() => openDialog('settle', bill.id)}
+      />
+      <WriteButton
+        variant="link"
+        label={t('bills.recordPayment')}
+        onPress={() => openDialog('payment', bill.id)}
+      />
+    </CardActions>
   );
 }
-
-const styles = StyleSheet.create({
-  // The buttons' own height replaces the card's bottom padding.
-  row: { marginBottom: -spacing.gutter, borderTopWidth: 1, borderTopColor: colors.border },
-});

@@ -21,7 +21,7 @@ export function ShareCalculationCard({ bill }: { bill: Bill }): ReactNode {
   const marginCents = clientFeeCents - payableCents;
   return (
     <Card title={t('bills.share.title')}>
-      <InfoRow label={t('bills.share.clientFee')}>
+      <InfoRow label={t('contracts.clientFee')}>
         <MoneyText cents={clientFeeCents} variant="body" />
       </InfoRow>
       <InfoRow label={t('bills.share.payable')}>

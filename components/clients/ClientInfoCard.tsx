@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { StatusBadge } from '@/components/shared/StatusBadge';
 import { Card } from '@/components/ui/Card';
-import { InfoRow } from '@/components/ui/InfoRow';
+import { DetailRow } from '@/components/ui/DetailRow';
 import type { VisibleClient } from '@/services/api/clients';
 import { showErrorToast } from '@/utils/toast';
 
@@ -19,23 +19,23 @@ export function ClientInfoCard({ client }: { client: VisibleClient }): ReactNode
       title={t('clients.details')}
       accessory={client.status && <StatusBadge status={client.status} />}
     >
-      <InfoRow label={t('clients.name')}>{client.name}</InfoRow>
+      <DetailRow label={t('clients.name')}>{client.name}</DetailRow>
       {'contactName' in client && (
         <>
-          <InfoRow label={t('clients.contactName')}>
+          <DetailRow label={t('clients.contactName')}>
             {client.contactName || t('common.none')}
-          </InfoRow>
-          <InfoRow
+          </DetailRow>
+          <DetailRow
             label={t('clients.contactPhone')}
             onPress={client.contactPhone ? () => callPhoneNumber(client.contactPhone) : undefined}
           >
             {client.contactPhone || t('common.none')}
-          </InfoRow>
-          <InfoRow label={t('clients.address')}>{client.address || t('common.none')}</InfoRow>
-          <InfoRow label={t('clients.owner')}>{client.ownerName}</InfoRow>
-          {client.notes ? <InfoRow label={t('clients.notes')}>{client.notes}</InfoRow> : null}
+          </DetailRow>
+          <DetailRow label={t('clients.address')}>{client.address || t('common.none')}</DetailRow>
+          <DetailRow label={t('clients.owner')}>{client.ownerName}</DetailRow>
+          {client.notes ? <DetailRow label={t('clients.notes')}>{client.notes}</DetailRow> : null}
           {client.statusReason ? (
-            <InfoRow label={t('common.reason')}>{client.statusReason}</InfoRow>
+            <DetailRow label={t('common.reason')}>{client.statusReason}</DetailRow>
           ) : null}
         </>
       )}

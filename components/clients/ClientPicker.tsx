@@ -7,10 +7,12 @@ import type { VisibleClient } from '@/services/api/clients';
 export function ClientPicker(props: PickerProps<VisibleClient>): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState<string>();
+  const query = useClientList({ search });
   return (
     <PickerSheet
       {...props}
-      query={useClientList({ search })}
+      query={query}
+      items={query.data?.items}
       search={search}
       onSearch={setSearch}
       describeItem={({ name, status }) => ({

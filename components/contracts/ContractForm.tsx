@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import type { Write } from '@/hooks/useWrite';
 import type { ContractDetail } from '@/services/api/contracts';
@@ -12,6 +14,7 @@ import {
 } from './contractSchema';
 import { ContractTermFields } from './ContractTermFields';
 import { ProfitPreview } from './ProfitPreview';
+import { ProfitSummary } from './ProfitSummary';
 
 interface ContractFormProps {
   title: string;
@@ -36,6 +39,7 @@ export function ContractForm({
   children,
   ...formOptions
 }: ContractFormProps): ReactNode {
+  const { t } = useTranslation();
   const form = useSubmitForm({ ...formOptions, schema: contractSchema });
   return (
     <FormScreen
@@ -44,8 +48,16 @@ export function ContractForm({
       subtitle={subtitle}
       form={form}
       submitLabel={submitLabel}
+      summary={<ProfitSummary control={form.control} />}
     >
       {children}
+      <TextField
+        control={form.control}
+        name="number"
+        type="code"
+        label={t('contracts.number')}
+        isRequired
+      />
       <ContractPartyFields form={form} lockedFields={lockedFields} />
       <ContractTermFields control={form.control} lockedFields={lockedFields} />
       <ProfitPreview control={form.control} />

@@ -5,7 +5,6 @@ import { ClientPicker } from '@/components/clients/ClientPicker';
 import { RecordField } from '@/components/form/RecordField';
 import { PartnerPicker } from '@/components/partners/PartnerPicker';
 import { StorePicker } from '@/components/stores/StorePicker';
-import { Columns } from '@/components/ui/Columns';
 import type { SubmitForm } from '@/hooks/useSubmitForm';
 import type { Partner } from '@/services/api/partners';
 import type { Store } from '@/services/api/stores';
@@ -64,26 +63,24 @@ export function ContractPartyFields({
         onPick={applyStorePartner}
         renderPicker={(props) => <StorePicker {...props} clientId={clientId} />}
       />
-      <Columns>
-        <RecordField
-          control={control}
-          name="parentId"
-          label={t('contracts.parent')}
-          disabled={!clientId}
-          renderPicker={(props) => (
-            <ContractPicker {...props} filter={{ clientId, canBeParent: true }} />
-          )}
-        />
-        <RecordField
-          control={control}
-          name="partnerId"
-          label={t('common.roles.partner')}
-          disabled={isPartnerLocked}
-          hint={isPartnerLocked ? t('contracts.partnerLockedHint') : undefined}
-          onPick={applyDefaultShare}
-          renderPicker={(props) => <PartnerPicker {...props} />}
-        />
-      </Columns>
+      <RecordField
+        control={control}
+        name="parentId"
+        label={t('contracts.parent')}
+        disabled={!clientId}
+        renderPicker={(props) => (
+          <ContractPicker {...props} filter={{ clientId, canBeParent: true }} />
+        )}
+      />
+      <RecordField
+        control={control}
+        name="partnerId"
+        label={t('common.roles.partner')}
+        disabled={isPartnerLocked}
+        hint={isPartnerLocked ? t('contracts.partnerLockedHint') : undefined}
+        onPick={applyDefaultShare}
+        renderPicker={(props) => <PartnerPicker {...props} />}
+      />
     </>
   );
 }

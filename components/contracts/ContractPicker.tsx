@@ -13,10 +13,12 @@ interface ContractPickerProps extends PickerProps<Contract> {
 export function ContractPicker({ filter, ...props }: ContractPickerProps): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState<string>();
+  const query = useContractList({ ...filter, search });
   return (
     <PickerSheet
       {...props}
-      query={useContractList({ ...filter, search })}
+      query={query}
+      items={query.data?.items}
       search={search}
       onSearch={setSearch}
       describeItem={({ number, clientName, startDate, endDate }) => ({

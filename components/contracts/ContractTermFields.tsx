@@ -20,13 +20,6 @@ export function ContractTermFields({ control, lockedFields }: ContractTermFields
   }));
   return (
     <>
-      <TextField
-        control={control}
-        name="number"
-        type="code"
-        label={t('contracts.number')}
-        isRequired
-      />
       <Columns minColumnWidth={170}>
         <DateField
           control={control}

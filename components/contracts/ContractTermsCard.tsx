@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '@/components/shared/StatusBadge';
 import { Card } from '@/components/ui/Card';
-import { InfoRow } from '@/components/ui/InfoRow';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { MoneyText } from '@/components/ui/MoneyText';
 import type { ContractDetail } from '@/services/api/contracts';
 
@@ -16,9 +16,9 @@ interface ContractLinkRowProps {
 function ContractLinkRow({ label, id, number }: ContractLinkRowProps): ReactNode {
   if (!id) return null;
   return (
-    <InfoRow label={label} onPress={() => router.push(`/contracts/${id}`)}>
+    <DetailRow label={label} onPress={() => router.push(`/contracts/${id}`)}>
       {number}
-    </InfoRow>
+    </DetailRow>
   );
 }
 
@@ -27,19 +27,19 @@ export function ContractTermsCard({ contract }: { contract: ContractDetail }): R
   const { startDate, endDate } = contract;
   return (
     <Card title={t('contracts.terms')} accessory={<StatusBadge status={contract.status} />}>
-      <InfoRow
+      <DetailRow
         label={t('clients.client')}
         onPress={() => router.push(`/clients/${contract.clientId}`)}
       >
         {contract.clientName}
-      </InfoRow>
+      </DetailRow>
       {contract.storeId && (
-        <InfoRow
+        <DetailRow
           label={t('stores.store')}
           onPress={() => router.push(`/stores/${contract.storeId}`)}
         >
           {contract.storeName}
-        </InfoRow>
+        </DetailRow>
       )}
       <ContractLinkRow
         label={t('contracts.parent')}
@@ -56,21 +56,23 @@ export function ContractTermsCard({ contract }: { contract: ContractDetail }): R
         id={contract.renewalId}
         number={contract.renewalNumber}
       />
-      <InfoRow label={t('common.roles.partner')}>
+      <DetailRow label={t('common.roles.partner')}>
         {contract.partnerName ?? t('common.none')}
-      </InfoRow>
-      <InfoRow label={t('contracts.term')}>
+      </DetailRow>
+      <DetailRow label={t('contracts.term')}>
         {t('contracts.termRange', { startDate, endDate })}
-      </InfoRow>
-      <InfoRow label={t('contracts.cycle')}>{t(`contracts.cycles.${contract.cycle}`)}</InfoRow>
-      <InfoRow label={t('contracts.paymentTermDays')}>{String(contract.paymentTermDays)}</InfoRow>
-      <InfoRow label={t('contracts.clientFee')}>
+      </DetailRow>
+      <DetailRow label={t('contracts.cycle')}>{t(`contracts.cycles.${contract.cycle}`)}</DetailRow>
+      <DetailRow label={t('contracts.paymentTermDays')}>
+        {String(contract.paymentTermDays)}
+      </DetailRow>
+      <DetailRow label={t('contracts.clientFee')}>
         <MoneyText cents={contract.clientFeeCents} />
-      </InfoRow>
-      <InfoRow label={t('contracts.payable')}>
+      </DetailRow>
+      <DetailRow label={t('contracts.payable')}>
         <MoneyText cents={contract.payableCents} />
-      </InfoRow>
-      <InfoRow label={t('contracts.share')}>{`${contract.partnerSharePct}%`}</InfoRow>
+      </DetailRow>
+      <DetailRow label={t('contracts.share')}>{`${contract.partnerSharePct}%`}</DetailRow>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmModal } from '@/components/modals/ConfirmModal';
-import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
 import { useDeleteContract } from '@/hooks/useContracts';
 import type { Contract } from '@/services/api/contracts';
 import { navigateBack } from '@/utils/navigation';
@@ -26,7 +26,7 @@ export function DeleteContractModal({ contract, onClose }: DeleteContractModalPr
       onClose={onClose}
     >
       <ContractSummary contract={contract} />
-      <AppText variant="secondary">{t('contracts.deleteEffect')}</AppText>
+      <Notice tone="amber" message={t('contracts.deleteEffect')} />
     </ConfirmModal>
   );
 }

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddRecordLink } from '@/components/shared/AddRecordLink';
 import { PagedCard } from '@/components/shared/PagedCard';
-import { Button } from '@/components/ui/Button';
 import { useHasPermission } from '@/context/CurrentUserContext';
 import { useContractList } from '@/hooks/useContracts';
 import { ContractRow } from './ContractRow';
@@ -25,11 +24,9 @@ export function RelatedContractsCard({ filter, formParams }: RelatedContractsCar
       accessory={
         canAdd &&
         formParams && (
-          <Button
-            variant="link"
-            icon="add"
+          <AddRecordLink
             label={t('contracts.add')}
-            onPress={() => router.push({ pathname: '/contracts/new', params: formParams })}
+            href={{ pathname: '/contracts/new', params: formParams }}
           />
         )
       }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonModal } from '@/components/modals/ReasonModal';
-import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
 import { useVoidContract } from '@/hooks/useContracts';
 import type { Contract } from '@/services/api/contracts';
 import { ContractSummary } from './ContractSummary';
@@ -23,7 +23,7 @@ export function VoidContractModal({ contract, onClose }: VoidContractModalProps)
       onClose={onClose}
     >
       <ContractSummary contract={contract} />
-      <AppText variant="secondary">{t('contracts.voidEffect')}</AppText>
+      <Notice tone="amber" message={t('contracts.voidEffect')} />
     </ReasonModal>
   );
 }

@@ -1,24 +1,22 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, type ScreenProps } from '@/components/shared/Screen';
 import { ScreenFooter } from '@/components/shared/ScreenFooter';
 import { WriteButton } from '@/components/shared/WriteButton';
 import { Notice } from '@/components/ui/Notice';
-import { spacing } from '@/constants/theme';
 import type { SubmitStatus } from '@/hooks/useSubmitForm';
 import { DraftNotice } from './DraftNotice';
 import type { FieldProps } from './FieldFrame';
-
-/** The space to keep between the focused field and the keyboard: the footer and an error line. */
-const KEYBOARD_CLEARANCE = 112;
+import { FormScrollView } from './FormScrollView';
 
 interface FormScreenProps<Values extends FieldValues> extends ScreenProps {
   form: SubmitStatus & Pick<FieldProps<Values>, 'control'>;
   submitLabel: string;
+  /** Stays visible above the submit button, also while the keyboard is open. */
+  summary?: ReactNode;
 }
 
 /** Sits beside the submit button because an invalid field may be scrolled out of view. */
@@ -35,23 +33,24 @@ function FormErrorNotice<Values extends FieldValues>({
 export function FormScreen<Values extends FieldValues>({
   form,
   submitLabel,
+  summary,
   children,
   ...screenProps
 }: FormScreenProps<Values>): ReactNode {
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen {...screenProps}>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView footerHeight={footerHeight - insets.bottom}>
         <DraftNotice form={form} />
         {children}
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      </FormScrollView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
         <ScreenFooter>
+          {summary}
           <FormErrorNotice form={form} />
           <WriteButton label={submitLabel} onPress={form.submit} isLoading={form.isSubmitting} />
         </ScreenFooter>
@@ -59,8 +58,3 @@ export function FormScreen<Values extends FieldValues>({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flex: 1 },
-  content: { gap: spacing.gutter, padding: spacing.gutter },
-});

@@ -5,20 +5,21 @@ import { RecordList } from '@/components/shared/RecordList';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchBar } from '@/components/ui/SearchBar';
-import type { PagedQuery } from '@/hooks/useQueries';
+import type { Page, PagedQuery } from '@/hooks/useQueries';
 import type { PickedRecord } from '@/utils/formFields';
 
 export interface PickerProps<Item> {
   title: string;
-  selectedId: string | undefined;
+  selectedId?: string;
   /** Adds a "None" row. */
-  isOptional: boolean;
+  isOptional?: boolean;
   onSelect: (record: PickedRecord | null, item: Item | null) => void;
   onClose: () => void;
 }
 
 interface PickerSheetProps<Item> extends PickerProps<Item> {
-  query: PagedQuery<{ items: Item[]; nextCursor: string | null }>;
+  query: PagedQuery<Page>;
+  items: Item[] | undefined;
   search: string | undefined;
   onSearch: (search: string | undefined) => void;
   describeItem: (item: Item) => { title: string; subtitle?: string };
@@ -33,6 +34,7 @@ export function PickerSheet<Item extends { id: string }>({
   onSelect,
   onClose,
   query,
+  items,
   search,
   onSearch,
   describeItem,
@@ -56,7 +58,7 @@ export function PickerSheet<Item extends { id: string }>({
       <SearchBar placeholder={t('common.search')} onSearch={onSearch} />
       <RecordList
         query={query}
-        items={query.data?.items}
+        items={items}
         renderItem={renderItem}
         header={
           isOptional ? (

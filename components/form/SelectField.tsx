@@ -1,13 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import { use, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, type View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { inputStyles } from '@/components/ui/inputStyles';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { ScrollToFieldContext } from './FormScrollView';
 
 interface PickerState<Value> {
   value: Value;
@@ -34,23 +35,34 @@ export function SelectField<Values extends FieldValues, Value>({
   ...frameProps
 }: SelectFieldProps<Values, Value>): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
-  const text = formatValue(field.value);
+  const text = formatValue(value);
+  const button = useRef<View>(null);
+  const scrollToField = use(ScrollToFieldContext);
+
+  // The form focuses its first invalid field. A picker has no text input, so it scrolls instead.
+  useImperativeHandle(ref, () => ({
+    focus: () => button.current && scrollToField?.(button.current),
+  }));
 
   function openPicker(): void {
     Keyboard.dismiss();
     setIsOpen(true);
   }
 
-  function selectValue(value: Value): void {
+  function selectValue(selectedValue: Value): void {
     setIsOpen(false);
-    field.onChange(value);
+    onChange(selectedValue);
   }
 
   return (
     <FieldFrame {...frameProps} errorMessage={fieldState.error?.message}>
       <Touchable
+        ref={button}
         aria-label={frameProps.label}
         aria-valuetext={text}
         disabled={disabled}
@@ -62,8 +74,7 @@ export function SelectField<Values extends FieldValues, Value>({
         </AppText>
         <Icon name={icon} size={18} />
       </Touchable>
-      {isOpen &&
-        renderPicker({ value: field.value, selectValue, closePicker: () => setIsOpen(false) })}
+      {isOpen && renderPicker({ value, selectValue, closePicker: () => setIsOpen(false) })}
     </FieldFrame>
   );
 }

@@ -19,6 +19,8 @@ const INPUT_PRESETS = {
 interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   type?: keyof typeof INPUT_PRESETS;
   placeholder?: string;
+  /** An error to show before the form is submitted. */
+  liveErrorMessage?: string;
   onSubmitEditing?: () => void;
 }
 
@@ -27,6 +29,7 @@ export function TextField<Values extends FieldValues>({
   name,
   type = 'text',
   placeholder,
+  liveErrorMessage,
   disabled,
   onSubmitEditing,
   ...frameProps
@@ -35,8 +38,9 @@ export function TextField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const errorMessage = error?.message ?? liveErrorMessage;
   return (
-    <FieldFrame {...frameProps} errorMessage={error?.message}>
+    <FieldFrame {...frameProps} errorMessage={errorMessage}>
       <TextInput
         {...INPUT_PRESETS[type]}
         ref={ref}
@@ -52,7 +56,7 @@ export function TextField<Values extends FieldValues>({
           inputStyles.frame,
           inputStyles.text,
           type === 'note' && styles.note,
-          error && inputStyles.invalidFrame,
+          errorMessage !== undefined && inputStyles.invalidFrame,
           disabled && styles.disabled,
         ]}
       />

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DraftNotice } from '@/components/form/DraftNotice';
 import { WriteButton } from '@/components/shared/WriteButton';
 import { Button } from '@/components/ui/Button';
-import { Columns } from '@/components/ui/Columns';
+import { ConfirmationButtons } from '@/components/ui/ConfirmationButtons';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import type { SubmitStatus } from '@/hooks/useSubmitForm';
@@ -32,7 +31,6 @@ export function FormModal({
   onClose,
   children,
 }: FormModalProps): ReactNode {
-  const { t } = useTranslation();
   const SubmitButton = worksOffline ? Button : WriteButton;
   return (
     <Dialog
@@ -41,13 +39,7 @@ export function FormModal({
       footer={
         <>
           {form.errorMessage ? <Notice tone="red" message={form.errorMessage} /> : null}
-          <Columns minColumnWidth={90}>
-            <Button
-              variant="outline"
-              label={t('common.cancel')}
-              onPress={onClose}
-              disabled={form.isSubmitting}
-            />
+          <ConfirmationButtons onCancel={onClose} isBusy={form.isSubmitting}>
             <SubmitButton
               variant={isDestructive ? 'danger' : 'primary'}
               label={submitLabel}
@@ -55,7 +47,7 @@ export function FormModal({
               isLoading={form.isSubmitting}
               disabled={isSubmitDisabled}
             />
-          </Columns>
+          </ConfirmationButtons>
         </>
       }
     >

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
+import { IconMarker, type IconMarkerProps } from '@/components/ui/IconMarker';
 import { TAB_ICONS } from '@/constants/navigation';
-import { colors, radii, sectionColors, spacing, tones, type Tone } from '@/constants/theme';
+import { colors, sectionColors, spacing } from '@/constants/theme';
 import type { Notification } from '@/services/api/notifications';
 import { formatTimestamp } from '@/utils/format';
 import { getTargetHref } from '@/utils/notifications';
@@ -16,9 +17,7 @@ interface NotificationCardProps {
   onRead: (id: string) => void;
 }
 
-const MARKER_SIZE = 36;
-
-function getMarker({ type, targetType }: Notification): { icon: IconName; tone: Tone } {
+function getMarker({ type, targetType }: Notification): IconMarkerProps {
   if (type === 'bill_due') return { icon: 'alarm', tone: 'amber' };
   if (type === 'payment_received') return { icon: 'cash', tone: 'green' };
   if (targetType === 'store') return { icon: TAB_ICONS.stores, tone: 'purple' };
@@ -30,7 +29,6 @@ function getMarker({ type, targetType }: Notification): { icon: IconName; tone: 
 export function NotificationCard({ notification, onRead }: NotificationCardProps): ReactNode {
   const { t } = useTranslation();
   const { id, title, body, read, at } = notification;
-  const { icon, tone } = getMarker(notification);
   const href = getTargetHref(notification);
 
   function openNotification(): void {
@@ -40,9 +38,7 @@ export function NotificationCard({ notification, onRead }: NotificationCardProps
 
   return (
     <Card onPress={href || !read ? openNotification : undefined} style={styles.card}>
-      <View style={[styles.marker, { backgroundColor: tones[tone].background }]}>
-        <Icon name={icon} color={tones[tone].text} />
-      </View>
+      <IconMarker {...getMarker(notification)} />
       <View style={styles.text}>
         <AppText style={!read && styles.unreadTitle}>{title}</AppText>
         <AppText variant="secondary" color={read ? undefined : colors.text}>
@@ -68,13 +64,6 @@ export function NotificationCard({ notification, onRead }: NotificationCardProps
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.cardGap },
-  marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
   text: { flex: 1, gap: spacing.tiny },
   unreadTitle: { fontWeight: '700' },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },

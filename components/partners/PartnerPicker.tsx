@@ -7,10 +7,12 @@ import type { Partner } from '@/services/api/partners';
 export function PartnerPicker(props: PickerProps<Partner>): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState<string>();
+  const query = usePartnerList({ search });
   return (
     <PickerSheet
       {...props}
-      query={usePartnerList({ search })}
+      query={query}
+      items={query.data?.items}
       search={search}
       onSearch={setSearch}
       describeItem={({ name, defaultSharePct }) => ({

@@ -4,7 +4,7 @@ import { ConfirmModal } from '@/components/modals/ConfirmModal';
 import { ReasonModal } from '@/components/modals/ReasonModal';
 import { ScreenFooter } from '@/components/shared/ScreenFooter';
 import { WriteButton } from '@/components/shared/WriteButton';
-import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
 import { useHasPermission } from '@/context/CurrentUserContext';
 import { useDialog } from '@/hooks/useDialog';
 import { useCloseMonth, useReopenMonth } from '@/hooks/usePeriods';
@@ -30,7 +30,7 @@ export function MonthCloseFooter({ month, isClosed }: MonthCloseFooterProps): Re
     successMessage: t(`periods.${action}.success`, { month }),
     onClose: closeDialog,
   };
-  const effect = <AppText>{t(`periods.${action}.effect`)}</AppText>;
+  const effect = <Notice tone="amber" message={t(`periods.${action}.effect`)} />;
   return (
     <ScreenFooter>
       <WriteButton

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { MoneyText } from '@/components/ui/MoneyText';
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { joinDetails } from '@/utils/format';
 
 interface MetricCardProps {
@@ -31,7 +31,7 @@ export function MetricCard({
     changePct !== 0 &&
     t(changePct > 0 ? 'reports.increase' : 'reports.decrease', { pct: Math.abs(changePct) });
   return (
-    <Card style={[styles.card, { borderBottomColor: edgeColor }]}>
+    <Card style={[styles.card, { borderBottomColor: cents < 0 ? colors.danger : edgeColor }]}>
       <AppText variant="caption">{joinDetails(label, change)}</AppText>
       <MoneyText cents={cents} variant={isLarge ? 'largeTitle' : 'title'} />
     </Card>

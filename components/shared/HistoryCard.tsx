@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AuditAction } from '@domain/enums';
 import { AppText } from '@/components/ui/AppText';
-import type { IconName } from '@/components/ui/Icon';
+import type { IconMarkerProps } from '@/components/ui/IconMarker';
 import { TimelineEntry } from '@/components/ui/TimelineEntry';
-import { colors, type Tone } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import type { PagedQuery } from '@/hooks/useQueries';
 import type { ResultOf } from '@/services/api/types';
 import { describeChanges } from '@/utils/auditChanges';
@@ -15,7 +15,7 @@ interface HistoryCardProps {
   query: PagedQuery<ResultOf<'listClientHistory'>>;
 }
 
-const ACTION_MARKERS: Partial<Record<AuditAction, { icon: IconName; tone: Tone }>> = {
+const ACTION_MARKERS: Partial<Record<AuditAction, IconMarkerProps>> = {
   created: { icon: 'add', tone: 'blue' },
   imported: { icon: 'download', tone: 'blue' },
   generated: { icon: 'add', tone: 'blue' },

@@ -1,13 +1,9 @@
-import { Fragment, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { PagedQuery } from '@/hooks/useQueries';
+import { ExpandableRows } from './ExpandableRows';
 import { QueryPlaceholder } from './QueryPlaceholder';
-
-const INITIAL_ROW_COUNT = 5;
-const ROW_COUNT_STEP = 20;
 
 interface PagedCardProps<Item> {
   title: string;
@@ -28,15 +24,7 @@ export function PagedCard<Item extends { id: string }>({
   accessory,
   header,
 }: PagedCardProps<Item>): ReactNode {
-  const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const items = query.data?.items ?? [];
-
-  function showMoreRows(): void {
-    setRowCount(rowCount + ROW_COUNT_STEP);
-    if (query.hasNextPage && rowCount + ROW_COUNT_STEP > items.length) void query.fetchNextPage();
-  }
-
   return (
     <Card title={title} accessory={accessory}>
       {header}
@@ -44,17 +32,11 @@ export function PagedCard<Item extends { id: string }>({
       {query.data && items.length === 0 && emptyMessage !== undefined && (
         <AppText variant="secondary">{emptyMessage}</AppText>
       )}
-      {items.slice(0, rowCount).map((item) => (
-        <Fragment key={item.id}>{renderItem(item)}</Fragment>
-      ))}
-      {(items.length > rowCount || query.hasNextPage) && (
-        <Button
-          variant="link"
-          label={t('common.showMore')}
-          onPress={showMoreRows}
-          isLoading={query.isFetchingNextPage}
-        />
-      )}
+      <ExpandableRows
+        items={items}
+        query={query}
+        renderItem={(item) => <Fragment key={item.id}>{renderItem(item)}</Fragment>}
+      />
     </Card>
   );
 }

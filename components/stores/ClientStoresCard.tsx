@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddRecordLink } from '@/components/shared/AddRecordLink';
 import { PagedCard } from '@/components/shared/PagedCard';
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { useHasPermission } from '@/context/CurrentUserContext';
 import { useStoreList } from '@/hooks/useStores';
@@ -21,15 +21,13 @@ export function ClientStoresCard({ clientId, formParams }: ClientStoresCardProps
     <PagedCard
       title={t('common.tabs.stores')}
       query={useStoreList({ clientId })}
-      emptyMessage={t('stores.noneForClient')}
+      emptyMessage={t('stores.emptyTitle')}
       accessory={
         canAdd &&
         formParams && (
-          <Button
-            variant="link"
-            icon="add"
+          <AddRecordLink
             label={t('stores.add')}
-            onPress={() => router.push({ pathname: '/stores/new', params: formParams })}
+            href={{ pathname: '/stores/new', params: formParams }}
           />
         )
       }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { bindWriteValues } from '@/components/modals/bindWriteValues';
 import { ConfirmModal } from '@/components/modals/ConfirmModal';
 import { RecordSummary } from '@/components/modals/RecordSummary';
 import { WriteButton } from '@/components/shared/WriteButton';
@@ -26,7 +27,7 @@ export function StoreArchiveAction({ store }: { store: Store }): ReactNode {
         <ConfirmModal
           title={t(`stores.${action}.action`)}
           draftKey={`store/${store.id}/${action}`}
-          write={{ ...update, send: (_values, attempt) => update.send({ archived }, attempt) }}
+          write={bindWriteValues(update, { archived })}
           submitLabel={t('common.confirm')}
           successMessage={t(`stores.${action}.success`)}
           isDestructive={archived}

@@ -12,17 +12,19 @@ interface StorePickerProps extends PickerProps<Store> {
 export function StorePicker({ clientId, ...props }: StorePickerProps): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState<string>();
+  const query = useStoreList({ search, clientId });
   return (
     <PickerSheet
       {...props}
-      query={useStoreList({ search, clientId })}
+      query={query}
+      items={query.data?.items}
       search={search}
       onSearch={setSearch}
       describeItem={({ name, clientName, address }) => ({
         title: name,
         subtitle: joinDetails(clientName, address),
       })}
-      emptyMessage={t('stores.noneForClient')}
+      emptyMessage={t('stores.emptyTitle')}
     />
   );
 }

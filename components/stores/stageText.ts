@@ -16,7 +16,7 @@ export function describeStageChange({
   toStage: number;
 }): string {
   const stageName = getStageName(toStage);
-  return toStage > fromStage ? stageName : t('stores.return.title', { stageName });
+  return toStage > fromStage ? stageName : t('stores.return.success', { stageName });
 }
 
 export function describeTimeInStage(stageUpdatedAt: string): string {

@@ -2,9 +2,9 @@ import type { UnpaidBill } from '@/services/api/balances';
 import { amountField } from '@/utils/formFields';
 
 /** The amounts that finance typed for single bills, by bill ID. */
-export type Adjustments = Record<string, string>;
+type Adjustments = Record<string, string>;
 
-export interface AllocationResult {
+interface AllocationResult {
   centsByBillId: Map<string, number>;
   /** What no bill takes. Negative if the adjustments alone exceed the transfer. */
   unallocatedCents: number;

@@ -20,26 +20,37 @@ export function describeUnpaidBill(bill: UnpaidBill): string {
   return joinDetails(bill.contractNumber, formatMonth(bill.periodMonth));
 }
 
-/** Returns why the transfer cannot be recorded as typed, or undefined if it can. */
-function findAllocationError(
+/** Returns an error if `amountCents` is more than the listed bills can take. */
+function findExcessError(
   { bills, billCount }: ResultOf<'listUnpaidBills'>,
-  { amountCents, adjustments }: z.output<typeof fieldsSchema>,
+  amountCents: number,
 ): string | undefined {
   const outstandingCents = sumField(bills, 'balanceCents');
-  if (amountCents > outstandingCents) {
-    const params = {
-      differenceCents: amountCents - outstandingCents,
-      outstandingCents,
-      limit: bills.length,
-    };
-    return t(
-      billCount > bills.length
-        ? 'balances.transfer.aboveLimit'
-        : 'balances.transfer.aboveOutstanding',
-      params,
-    );
-  }
+  if (amountCents <= outstandingCents) return undefined;
+  return t(
+    billCount > bills.length
+      ? 'balances.transfer.aboveLimit'
+      : 'balances.transfer.aboveOutstanding',
+    { differenceCents: amountCents - outstandingCents, outstandingCents, limit: bills.length },
+  );
+}
 
+/** Returns why `text` cannot be the amount of a transfer, however it is allocated. */
+export function findAmountError(
+  unpaidBills: ResultOf<'listUnpaidBills'>,
+  text: string,
+): string | undefined {
+  const result = positiveAmountField.safeParse(text);
+  return result.success
+    ? findExcessError(unpaidBills, result.data)
+    : result.error.issues[0]?.message;
+}
+
+/** Returns an error if `adjustments` are invalid or do not add up to `amountCents`. */
+function findAllocationError(
+  bills: UnpaidBill[],
+  { amountCents, adjustments }: z.output<typeof fieldsSchema>,
+): string | undefined {
   const invalidBill = bills.find(
     (bill) =>
       bill.id in adjustments && parseAdjustment(bill, adjustments[bill.id] ?? '') === undefined,
@@ -65,12 +76,13 @@ export function createTransferSchema(
   return z.pipe(
     fieldsSchema,
     z.transform((fields, context) => {
-      const message = findAllocationError(unpaidBills, fields);
+      const { bills } = unpaidBills;
+      const message =
+        findExcessError(unpaidBills, fields.amountCents) ?? findAllocationError(bills, fields);
       if (message) {
         context.issues.push({ code: 'custom', input: fields, path: ['amountCents'], message });
       }
 
-      const { bills } = unpaidBills;
       const { centsByBillId } = allocateTransfer(bills, fields.amountCents, fields.adjustments);
       const allocations = bills
         .map(({ id, updatedAt }) => ({

@@ -6,10 +6,18 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+type ButtonVariant = 'primary' | 'outline' | 'neutral' | 'danger' | 'link';
+
+/** The other variants take the section's color. */
+const FIXED_COLORS: Partial<Record<ButtonVariant, string>> = {
+  neutral: colors.textSecondary,
+  danger: colors.danger,
+};
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: 'primary' | 'outline' | 'danger' | 'link';
+  variant?: ButtonVariant;
   icon?: IconName;
   disabled?: boolean;
   isLoading?: boolean;
@@ -26,7 +34,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const accentColor = useAccentColor();
-  const color = variant === 'danger' ? colors.danger : accentColor;
+  const color = FIXED_COLORS[variant] ?? accentColor;
   const labelColor = variant === 'primary' ? colors.textOnAccent : color;
 
   return (
@@ -59,8 +67,7 @@ const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   bordered: {
     minHeight: sizes.control,
-    paddingHorizontal: spacing.cardGap,
-    paddingVertical: spacing.tiny,
+    padding: spacing.tiny,
     borderWidth: 1,
     borderRadius: radii.control,
     backgroundColor: colors.surface,

@@ -1,14 +1,16 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '@/constants/theme';
 
 interface TouchableProps extends PressableProps {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { bindWriteValues } from '@/components/modals/bindWriteValues';
 import { ConfirmModal } from '@/components/modals/ConfirmModal';
 import { RecordSummary } from '@/components/modals/RecordSummary';
 import { WriteButton } from '@/components/shared/WriteButton';
@@ -25,10 +26,7 @@ export function AccountAccessButton({ user }: { user: User }): ReactNode {
         <ConfirmModal
           title={t(`users.${action}.action`)}
           draftKey={`user/${user.id}/${action}`}
-          write={{
-            ...update,
-            send: (_values, attempt) => update.send({ active: !user.active }, attempt),
-          }}
+          write={bindWriteValues(update, { active: !user.active })}
           submitLabel={t('common.confirm')}
           successMessage={t(`users.${action}.success`)}
           isDestructive={user.active}

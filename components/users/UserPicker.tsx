@@ -13,10 +13,12 @@ interface UserPickerProps extends PickerProps<VisibleUser> {
 export function UserPicker({ role, ...props }: UserPickerProps): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState<string>();
+  const query = useUserList({ search, role, active: true });
   return (
     <PickerSheet
       {...props}
-      query={useUserList({ search, role, active: true })}
+      query={query}
+      items={query.data?.items}
       search={search}
       onSearch={setSearch}
       describeItem={({ displayName }) => ({ title: displayName })}

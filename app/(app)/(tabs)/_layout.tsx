@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { getTabTitleKey, ROLE_NAVIGATION, TAB_ICONS, type TabName } from '@/constants/navigation';
-import { colors, sectionColors } from '@/constants/theme';
+import { colors, sectionColors, spacing, typography } from '@/constants/theme';
 import { useCurrentUser } from '@/context/CurrentUserContext';
 import { useUnreadCount } from '@/hooks/useNotifications';
 import { useReopenForm } from '@/hooks/useReopenForm';
@@ -40,9 +40,9 @@ export default function TabsLayout(): ReactNode {
         headerShown: false,
         tabBarActiveTintColor: sectionColors.clients,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingHorizontal: spacing.tiny },
         tabBarItemStyle: styles.item,
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: typography.iconLabel,
         tabBarAllowFontScaling: false,
       }}
     >
@@ -67,9 +67,9 @@ export default function TabsLayout(): ReactNode {
 const styles = StyleSheet.create({
   // Each tab starts from its label's width, so that "Reconciliation" fits on a narrow phone.
   item: { flex: undefined, flexGrow: 1, flexBasis: 'auto' },
-  label: { fontSize: 11, lineHeight: 16 },
   // The badge is at most as wide as the icon, and "99+" must fit.
   badge: {
+    end: 0,
     paddingHorizontal: 2,
     fontSize: 10,
     color: colors.textOnAccent,

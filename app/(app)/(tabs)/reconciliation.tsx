@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BILL_KINDS, type BillKind } from '@domain/enums';
 import { BalanceList } from '@/components/balances/BalanceList';
-import { CounterpartyButton } from '@/components/balances/CounterpartyButton';
-import { openTransfer } from '@/components/balances/counterpartyLinks';
 import { ReconciliationToolbar } from '@/components/balances/ReconciliationToolbar';
+import { TransferButton } from '@/components/balances/TransferButton';
 import { BillCard } from '@/components/bills/BillCard';
 import { BillFilterControls } from '@/components/bills/BillFilterControls';
 import { BillList } from '@/components/bills/BillList';
@@ -25,7 +24,6 @@ import { UnderlinedTabs } from '@/components/ui/UnderlinedTabs';
 import { useBillList } from '@/hooks/useBills';
 import { useDialog } from '@/hooks/useDialog';
 import type { BillFilter } from '@/services/api/bills';
-import { useIsOnline } from '@/state/connectivity';
 import { getCurrentMonth } from '@/utils/companyTime';
 import { formatMonth } from '@/utils/format';
 
@@ -39,7 +37,6 @@ export default function ReconciliationScreen(): ReactNode {
   const { dialogName, openDialog, closeDialog } = useDialog<'month' | 'generate'>();
   const query = useBillList(filter);
   const exportAction = useBillExport(filter);
-  const isOnline = useIsOnline();
   const [isGrouped, setIsGrouped] = useState(false);
   const { kind, periodMonth } = filter;
   const selectedMonth = periodMonth ?? currentMonth;
@@ -114,12 +111,7 @@ export default function ReconciliationScreen(): ReactNode {
             }
             onPress={() => openDialog('generate')}
           />
-          <CounterpartyButton
-            kind={kind}
-            label={t('balances.transfer.action')}
-            disabled={!isOnline}
-            onPick={(counterpartyId) => openTransfer(kind, counterpartyId)}
-          />
+          <TransferButton kind={kind} />
         </Columns>
       </ScreenFooter>
       <PaymentDialogHost bills={query.data?.items} />

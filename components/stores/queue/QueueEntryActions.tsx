@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { WriteButton } from '@/components/shared/WriteButton';
 import { Button } from '@/components/ui/Button';
-import { Columns } from '@/components/ui/Columns';
+import { ConfirmationButtons } from '@/components/ui/ConfirmationButtons';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
 import { useStageQueue } from '@/context/StageQueueContext';
@@ -36,20 +36,14 @@ export function QueueEntryActions({ entry }: { entry: QueueEntry }): ReactNode {
     return (
       <View style={styles.confirmation}>
         <Notice tone="amber" message={t(`stores.queue.confirm.${actionToConfirm}`)} />
-        <Columns minColumnWidth={90}>
-          <Button
-            variant="outline"
-            label={t('common.cancel')}
-            disabled={isBusy}
-            onPress={() => setActionToConfirm(undefined)}
-          />
+        <ConfirmationButtons onCancel={() => setActionToConfirm(undefined)} isBusy={isBusy}>
           <Button
             variant="danger"
             label={t('common.confirm')}
             isLoading={isBusy}
             onPress={() => runAction(runConfirmedAction)}
           />
-        </Columns>
+        </ConfirmationButtons>
       </View>
     );
   }
