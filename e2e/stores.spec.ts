@@ -25,7 +25,7 @@ async function advanceStore(page, stageName, { hasPhoto = false } = {}) {
   await fillFields(page, { Note: NOTE });
   if (hasPhoto) await addPhoto(page);
   await pressButton(page, 'Confirm');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveCount(0);
 }
 
 /** Business assigns a new store to the engineer and advances it to stage 2. */
@@ -76,6 +76,8 @@ test('opens an uploaded photo in the viewer', async ({ connectApi, openApp }) =>
   const page = await openApp('engineer');
   await pressText(page, 'Harbor Road');
   await advanceStore(page, 'On-site survey', { hasPhoto: true });
+  // Until the server's event is listed, the thumbnail belongs to the temporary queue entry.
+  await expectText(page, /^张伟 · /);
 
   await pressButton(page, 'Photo 1 of 1');
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/form/FieldFrame';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { type ContractFormValues } from './contractSchema';
+import type { ContractFormValues } from './contractSchema';
 import { ProfitCard } from './ProfitCard';
 import { useFormProfit } from './useFormProfit';
 
