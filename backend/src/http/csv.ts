@@ -1,5 +1,6 @@
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { stringify } from 'csv-stringify/sync';
+import { readInSnapshot } from '../db/snapshot.ts';
 import type { Language } from '../domain/enums.ts';
 import { formatDecimal } from '../domain/moneyFormat.ts';
 
@@ -66,4 +67,21 @@ export function createCsvStream<Row>(
     }
   }
   return Readable.from(generateChunks(), { objectMode: false });
+}
+
+/**
+ * Like `createCsvStream`, but reads all of `batches` on one snapshot. It buffers what the consumer
+ * has not taken, so that a slow download holds no database connection. Use it for one month's rows.
+ */
+export function createSnapshotCsvStream<Row>(
+  columns: CsvColumn<Row>[],
+  batches: AsyncIterable<Row[]>,
+  language: Language,
+): Readable {
+  const output = new PassThrough();
+  readInSnapshot(async () => {
+    for await (const chunk of createCsvStream(columns, batches, language)) output.write(chunk);
+    output.end();
+  }).catch((error: Error) => output.destroy(error));
+  return output;
 }

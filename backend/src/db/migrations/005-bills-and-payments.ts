@@ -32,7 +32,7 @@ CREATE TABLE bills (
 CREATE UNIQUE INDEX bills_one_per_period
   ON bills (contract_id, period_month, kind, nullif(voided, true));
 -- The included columns let a filter and its totals run without table access.
-CREATE INDEX bills_period ON bills (period_month, id) INCLUDE (kind, contract_id);
+CREATE INDEX bills_period ON bills (period_month, id, kind) INCLUDE (contract_id);
 CREATE INDEX bills_totals ON bills (kind, period_month)
   INCLUDE (amount_cents, paid_cents, balance_cents, contract_id) WHERE NOT voided;
 CREATE INDEX bills_client ON bills (client_id, kind, period_month, id)

@@ -1,8 +1,10 @@
 import type { UserContext } from '../../context.ts';
+import { queryRowBatches } from '../../db/cursor.ts';
 import { queryRows } from '../../db/sql.ts';
 import type { BillKind, BillStatus, Language } from '../../domain/enums.ts';
 import {
   createCsvStream,
+  createSnapshotCsvStream,
   defineDateColumn,
   defineMoneyColumn,
   defineTextColumn,
@@ -72,11 +74,22 @@ async function* readBillBatches(
   } while (cursor);
 }
 
+/** With `filter.paidMonth`, each keyset batch would read all of the month's payments again. */
+async function* readPaidBillBatches(
+  context: UserContext,
+  filter: BillFilter,
+): AsyncGenerator<BillSummary[]> {
+  const searchCondition = await resolveBillSearch(context.user, filter.search);
+  yield* queryRowBatches<BillSummary>(buildBillPageQuery(context, { ...filter, searchCondition }));
+}
+
 export function exportBills(context: UserContext, filter: BillFilter): FileResult {
   const { language } = context.user;
   const columns = listColumns(language, filter);
   return {
-    stream: createCsvStream(columns, readBillBatches(context, filter), language),
+    stream: filter.paidMonth
+      ? createSnapshotCsvStream(columns, readPaidBillBatches(context, filter), language)
+      : createCsvStream(columns, readBillBatches(context, filter), language),
     fileName: `bills-${context.today}.csv`,
   };
 }

@@ -3,8 +3,6 @@ import type { UserContext } from '../../context.ts';
 import { Bill } from '../../db/models/Bill.ts';
 import { buildWhere, queryRows } from '../../db/sql.ts';
 import { WRITE_LOCK } from '../../db/transaction.ts';
-import { calculateCashFigures, sumField } from '../../domain/cashFlow.ts';
-import type { BillKind } from '../../domain/enums.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { createPage, mapPage, type Page, type PageQuery } from '../../http/paging.ts';
 import { assertPermission, NotFoundError } from '../../http/problems.ts';
@@ -21,18 +19,10 @@ import {
   BILL_KEYSET,
   BILL_RESPONSE_COLUMNS,
   buildBillPageQuery,
-  buildBillSource,
   buildReceivableStatusColumn,
   type BillCriteria,
 } from './sql.ts';
-
-interface KindTotals {
-  kind: BillKind;
-  amountCents: number;
-  paidCents: number;
-  balanceCents: number;
-  monthPaidCents: number;
-}
+import { calculateTotals } from './totals.ts';
 
 export async function findBill(
   context: UserContext,
@@ -81,28 +71,6 @@ async function findBillPage(
     ...bill,
     monthPayments: payments.filter(({ billId }) => billId === bill.id),
   }));
-}
-
-async function calculateTotals(
-  context: UserContext,
-  filter: BillCriteria,
-): Promise<Pick<BillPageResponse, 'totals' | 'outstandingCents' | 'paidMonthFigures'>> {
-  const rows = await queryRows<KindTotals>(
-    `SELECT bills.kind, sum(bills.amount_cents)::bigint AS "amountCents",
-       sum(bills.paid_cents)::bigint AS "paidCents",
-       sum(bills.balance_cents)::bigint AS "balanceCents",
-       ${filter.paidMonth ? 'sum(month_paid_cents)::bigint' : '0'} AS "monthPaidCents"
-     ${buildBillSource(context, filter)} AND NOT bills.voided GROUP BY bills.kind`,
-  );
-  const monthAmounts = rows.map(({ kind, monthPaidCents }) => ({
-    kind,
-    amountCents: monthPaidCents,
-  }));
-  return {
-    totals: { amountCents: sumField(rows, 'amountCents'), paidCents: sumField(rows, 'paidCents') },
-    outstandingCents: sumField(rows, 'balanceCents'),
-    paidMonthFigures: filter.paidMonth ? calculateCashFigures(monthAmounts) : undefined,
-  };
 }
 
 export async function listBills(

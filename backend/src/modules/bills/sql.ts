@@ -120,10 +120,13 @@ export function buildBillSource({ user, today }: UserContext, filter: BillCriter
   return `FROM ${buildBillTable(user, filter)} WHERE ${conditions.join(' AND ')}`;
 }
 
-/** Returns a query for the `BillSummary` rows of `createPage`. It joins names to those rows only. */
+/**
+ * Returns a query for the `BillSummary` rows of `createPage`, or for all rows without `query.limit`.
+ * It joins names to those rows only.
+ */
 export function buildBillPageQuery(
   context: UserContext,
-  query: BillCriteria & PageQuery,
+  query: BillCriteria & Partial<PageQuery>,
   extraColumns: string[] = [],
 ): string {
   const order = buildOrderClause(BILL_KEYSET);
@@ -140,7 +143,7 @@ export function buildBillPageQuery(
   return `SELECT ${columns.join(', ')}
     FROM (
       SELECT * ${buildBillSource(context, query)} AND ${buildCursorCondition(BILL_KEYSET, query.cursor)}
-      ORDER BY ${order} LIMIT ${query.limit + 1}
+      ORDER BY ${order} LIMIT ${query.limit ? query.limit + 1 : 'ALL'}
     ) AS bills
     JOIN contracts ON contracts.id = bills.contract_id
     JOIN clients ON clients.id = contracts.client_id

@@ -1,10 +1,8 @@
-import { PassThrough } from 'node:stream';
 import type { Actor } from '../../context.ts';
-import { readInSnapshot } from '../../db/snapshot.ts';
 import { getFirstDayOfMonth, getLastDayOfMonth } from '../../domain/calendar.ts';
 import { calculateStatementFigures, getBalanceChangeCents } from '../../domain/statements.ts';
 import {
-  createCsvStream,
+  createSnapshotCsvStream,
   defineDateColumn,
   defineMoneyColumn,
   defineTextColumn,
@@ -72,12 +70,9 @@ export function exportStatement(
   ];
 
   const batches = readRowBatches(user, { ...counterparty, month });
-  const output = new PassThrough();
-  // One snapshot, so that the running balance ends at the closing balance. Backpressure is ignored,
-  // so that a slow download holds no database connection.
-  readInSnapshot(async () => {
-    for await (const chunk of createCsvStream(columns, batches, user.language)) output.write(chunk);
-    output.end();
-  }).catch((error: Error) => output.destroy(error));
-  return { stream: output, fileName: `statement-${month}.csv` };
+  return {
+    // One snapshot, so that the running balance ends at the closing balance.
+    stream: createSnapshotCsvStream(columns, batches, user.language),
+    fileName: `statement-${month}.csv`,
+  };
 }

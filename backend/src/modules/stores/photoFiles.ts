@@ -45,7 +45,8 @@ async function encodeVariants(sourcePath: string): Promise<Record<PhotoVariant, 
     .autoOrient()
     .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    // Optimized coding saves up to 10% of the file, but buffers the whole image in each thread.
+    .jpeg({ quality: JPEG_QUALITY, optimizeCoding: false })
     .toBuffer()
     .catch(rejectInvalidPhoto);
   const thumbnail = await sharp(full)
