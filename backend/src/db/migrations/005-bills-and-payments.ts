@@ -31,8 +31,9 @@ CREATE TABLE bills (
 -- One non-voided bill per contract, period and kind: NULLs, here the voided bills, never conflict.
 CREATE UNIQUE INDEX bills_one_per_period
   ON bills (contract_id, period_month, kind, nullif(voided, true));
--- The included columns let a filter and its totals run without table access.
-CREATE INDEX bills_period ON bills (period_month, id, kind) INCLUDE (contract_id);
+-- The order of the bill list. The last two keys let a page skip other bills inside the index.
+CREATE INDEX bills_period ON bills (period_month, id, kind, due_date) INCLUDE (contract_id);
+-- The included columns let the totals of a filter run without table access.
 CREATE INDEX bills_totals ON bills (kind, period_month)
   INCLUDE (amount_cents, paid_cents, balance_cents, contract_id) WHERE NOT voided;
 CREATE INDEX bills_client ON bills (client_id, kind, period_month, id)

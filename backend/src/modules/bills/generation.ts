@@ -42,12 +42,14 @@ async function listMissingBills(
   options: { isLocking: boolean },
 ): Promise<MissingBill[]> {
   const groups = await listScheduleGroups({ fromMonth: month, toMonth: month }, options);
-  const billedRows = await queryRows<{ contractId: string; kinds: BillKind[] }>(
-    `SELECT contract_id AS "contractId", json_agg(kind) AS kinds
-     FROM bills WHERE period_month = $month GROUP BY contract_id`,
+  const billedRows = await queryRows<{ kind: BillKind; contractIds: string[] }>(
+    `SELECT kind, json_agg(contract_id) AS "contractIds"
+     FROM bills WHERE period_month = $month GROUP BY kind`,
     { month },
   );
-  const billedKinds = new Map(billedRows.map(({ contractId, kinds }) => [contractId, kinds]));
+  const billedIdsByKind = new Map(
+    billedRows.map(({ kind, contractIds }) => [kind, new Set(contractIds)]),
+  );
 
   const bills: MissingBill[] = [];
   for (const { cycles, contracts } of groups) {
@@ -55,7 +57,7 @@ async function listMissingBills(
     if (!cycle) continue;
     for (const contract of contracts) {
       for (const amount of listCycleAmounts(contract)) {
-        const isBilled = billedKinds.get(contract.id)?.includes(amount.kind);
+        const isBilled = billedIdsByKind.get(amount.kind)?.has(contract.id);
         if (!isBilled) bills.push({ contract, dueDate: cycle.dueDate, amount });
       }
     }
