@@ -38,11 +38,15 @@ export function hasPriceChange(oldTerms: Terms, newTerms: Terms): boolean {
   return PRICE_FIELDS.some((field) => oldTerms[field] !== newTerms[field]);
 }
 
+function getBillKey({ periodMonth, kind }: Pick<ExistingBill, 'periodMonth' | 'kind'>): string {
+  return `${periodMonth} ${kind}`;
+}
+
 /** A bill up to `month` that was generated after the edit would get the new amounts too early. */
 function assertBilledThrough(month: string, terms: Terms, bills: ExistingBill[]): void {
-  const billedKeys = new Set(bills.map(({ periodMonth, kind }) => `${periodMonth} ${kind}`));
+  const billedKeys = new Set(bills.map(getBillKey));
   const missingBill = listScheduledBills(terms, { toMonth: month }).find(
-    ({ periodMonth, kind }) => !billedKeys.has(`${periodMonth} ${kind}`),
+    (bill) => !billedKeys.has(getBillKey(bill)),
   );
   if (missingBill) {
     throw new BusinessRuleError(
@@ -100,4 +104,26 @@ export function assertBillsAllowEdit(
   if (hasPriceChange(oldTerms, newTerms)) {
     assertBilledThrough(getMonthOfDate(today), newTerms, bills);
   }
+}
+
+/**
+ * Lists the months in which the edit schedules a bill that generation will not create, because a
+ * voided bill of that kind exists. Finance has to replace it by hand.
+ */
+export function listMonthsNeedingReplacement(
+  oldTerms: Terms,
+  newTerms: Terms,
+  bills: ExistingBill[],
+): string[] {
+  const oldKeys = new Set(listScheduledBills(oldTerms).map(getBillKey));
+  const hasNewPartner = newTerms.partnerId !== oldTerms.partnerId;
+  const months = listScheduledBills(newTerms)
+    .filter((scheduledBill) => {
+      const key = getBillKey(scheduledBill);
+      const isNew = !oldKeys.has(key) || (hasNewPartner && scheduledBill.kind === 'partner_share');
+      const existingBills = bills.filter((bill) => getBillKey(bill) === key);
+      return isNew && existingBills.length > 0 && existingBills.every(({ voided }) => voided);
+    })
+    .map(({ periodMonth }) => periodMonth);
+  return [...new Set(months)];
 }

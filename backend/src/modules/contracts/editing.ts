@@ -10,7 +10,8 @@ import { lockOpenClient } from '../clients/service.ts';
 import { setContractActive, signClient } from './activation.ts';
 import { lockContractBills } from './billing.ts';
 import { assertChildrenInsideTerm, assertNoChildren } from './children.ts';
-import { assertBillsAllowEdit, hasPriceChange } from './editRules.ts';
+import { assertBillsAllowEdit, hasPriceChange, listMonthsNeedingReplacement } from './editRules.ts';
+import { notifyReplacementNeeded } from './notifications.ts';
 import { getContractDetail, lockContract } from './queries.ts';
 import { assertNumberUnused, lockContractStore, lockParentContract } from './references.ts';
 import { assertValidRenewalLinks } from './renewal.ts';
@@ -81,11 +82,16 @@ export async function updateContract(
   await assertValidReferences(terms, changes);
   await assertValidLinks(context.user, terms);
 
+  const replacementMonths = listMonthsNeedingReplacement(contract, terms, bills);
   if (hasPriceChange(contract, terms)) await repriceFutureBills(context, terms, bills);
   await updateAuditedRecord(context, contract, changes);
   if (contract.status !== 'draft') {
     if (changes.clientId) await signClient(context, changes.clientId);
     if (changes.endDate) await updateStatusForEndDate(context, contract);
   }
-  return getContractDetail(context, contract.id);
+  const detail = await getContractDetail(context, contract.id);
+  if (replacementMonths.length > 0) {
+    await notifyReplacementNeeded(context, detail, replacementMonths);
+  }
+  return detail;
 }

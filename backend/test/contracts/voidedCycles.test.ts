@@ -1,0 +1,57 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { Bill } from '../../src/db/models/Bill.ts';
+import { createBill, createPartner, createUser } from '../support/factories.ts';
+import { getNotificationPage } from '../support/notifications.ts';
+import { setUpTestServer } from '../support/server.ts';
+import { createBilledContract, patchContract, postEnd } from './support.ts';
+
+let financeUser;
+
+setUpTestServer();
+beforeEach(async () => {
+  financeUser = await createUser('finance');
+});
+
+async function expectNotification(contract, months) {
+  expect((await getNotificationPage(financeUser)).items).toMatchObject([
+    { targetId: contract.id, body: expect.stringContaining(`voided bills of ${months} are`) },
+  ]);
+}
+
+describe('finance is told which bills to create by hand', () => {
+  it('when an extension restores cycles that an early end voided', async () => {
+    const contract = (await postEnd(await createBilledContract('2026-05'))).body;
+
+    await patchContract(contract, { endDate: '2026-12-31' });
+
+    await expectNotification(contract, '2026-04, 2026-05');
+  });
+
+  it('when an extension adds a cycle in the month of a voided manual bill', async () => {
+    const contract = await createBilledContract('2026-01');
+    await createBill({ contractId: contract.id, periodMonth: '2027-01', voided: true });
+
+    await patchContract(contract, { endDate: '2027-06-30' });
+
+    await expectNotification(contract, '2027-01');
+  });
+
+  it("when a new partner follows the former partner's voided shares", async () => {
+    const contract = await createBilledContract('2026-02');
+    await Bill.update({ voided: true }, { where: { kind: 'partner_share' } });
+
+    await patchContract(contract, { partnerId: (await createPartner()).id });
+
+    await expectNotification(contract, '2026-01, 2026-02');
+  });
+});
+
+it('does not report a voided bill whose cycle the edit leaves unchanged', async () => {
+  const contract = await createBilledContract('2026-02');
+  await Bill.update({ voided: true }, { where: { periodMonth: '2026-02' } });
+
+  const response = await patchContract(contract, { endDate: '2027-06-30' });
+
+  expect(response.status).toBe(200);
+  expect((await getNotificationPage(financeUser)).items).toEqual([]);
+});
