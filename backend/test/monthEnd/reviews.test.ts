@@ -83,3 +83,14 @@ it('drops a confirmed statement from the close checklist', async () => {
 
   expect(await listUnconfirmedStatements()).toEqual([]);
 });
+
+it('lists a disputed statement without lines in the close checklist', async () => {
+  await postReview();
+  const dispute = { decision: 'disputed', comment: 'The share is missing' };
+  await postReview({ ...dispute, month: '2026-01', closingBalanceCents: 0 }).expect(201);
+  await postReview({ ...dispute, month: '2026-03' }).expect(201);
+
+  expect(await listUnconfirmedStatements()).toMatchObject([
+    { month: '2026-01', reviewStatus: 'disputed' },
+  ]);
+});

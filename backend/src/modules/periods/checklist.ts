@@ -8,28 +8,29 @@ import { listReviews, serializeReview } from '../statements/reviews.ts';
 import { getClosedThroughMonth } from './lock.ts';
 import type { ChecklistResponse, UnconfirmedStatement } from './schemas.ts';
 
-/** Covers each open month up to `toMonth` in which a partner's statement has a line. */
+/** Covers each open month up to `toMonth` in which a partner's statement has a line or a review. */
 async function listUnconfirmedStatements(
   user: Actor,
   toMonth: string,
 ): Promise<UnconfirmedStatement[]> {
   // The empty string sorts before every month.
   const closedThroughMonth = (await getClosedThroughMonth()) ?? '';
-  const [partners, allTotals, reviews] = await Promise.all([
+  const [partners, allTotals, allReviews] = await Promise.all([
     Partner.findAll({ attributes: ['id', 'name'], order: ['name'], raw: true }),
     selectLineTotals(user, { kind: 'partner_share', month: toMonth }),
-    listReviews({ month: { [Op.gt]: closedThroughMonth } }),
+    listReviews({ month: { [Op.gt]: closedThroughMonth, [Op.lte]: toMonth } }),
   ]);
 
   const statements = partners.flatMap(({ id: partnerId, name: partnerName }) => {
     const totals = allTotals.filter((total) => total.partnerId === partnerId);
+    const reviews = allReviews.filter((review) => review.partnerId === partnerId);
     const openMonths = new Set(
-      totals.map(({ month }) => month).filter((month) => month > closedThroughMonth),
+      [...totals, ...reviews]
+        .map(({ month }) => month)
+        .filter((month) => month > closedThroughMonth),
     );
     return [...openMonths].map((month) => {
-      const review = reviews.find(
-        (candidate) => candidate.partnerId === partnerId && candidate.month === month,
-      );
+      const review = reviews.find((candidate) => candidate.month === month);
       const reviewStatus =
         review && serializeReview(review, calculateStatementFigures(totals, month)).status;
       return { partnerId, partnerName, month, reviewStatus };
