@@ -1,8 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { Client } from '../../src/db/models/Client.ts';
 import { Contract } from '../../src/db/models/Contract.ts';
+import { Store } from '../../src/db/models/Store.ts';
 import { generateBills } from '../support/billing.ts';
-import { createClient, createContract, createStore, createUser } from '../support/factories.ts';
+import {
+  createClient,
+  createContract,
+  createPartner,
+  createStore,
+  createUser,
+} from '../support/factories.ts';
 import { setUpTestServer } from '../support/server.ts';
 import { importRows, listMessages } from './importRows.ts';
 import { CONTRACT_ROW } from './workbooks.ts';
@@ -146,6 +153,14 @@ describe('a contract number', () => {
     expect(listMessages(errors)).toEqual([
       '"HT-001" is also in row 2 with other terms: cycle monthly.',
     ]);
+  });
+
+  it('needs no share in a later run after its store got a partner', async () => {
+    const row = { ...CONTRACT_ROW, Store: 'Harbor', 'Share %': null };
+    await importRows([row]);
+    await Store.update({ partnerId: (await createPartner()).id }, { where: { name: 'Harbor' } });
+
+    expect((await importRows([row])).errors).toEqual([]);
   });
 
   it('is imported once from two equal rows', async () => {

@@ -34,26 +34,30 @@ function assignContractIds({ rows, stored }: ContractInput): Map<string, string>
   return idsByKey;
 }
 
+function getPartnerId(
+  { partnersByRow, storesByRow }: ContractInput,
+  row: ImportRow,
+): string | null {
+  return partnersByRow.get(row)?.id ?? storesByRow.get(row)?.partnerId ?? null;
+}
+
 /** Returns the contract of `row`, or undefined if it has none or lacks a valid required cell. */
 function readContract(
-  { clientsByRow, storesByRow, partnersByRow, diagnostics }: ContractInput,
+  input: ContractInput,
   row: ImportRow,
   idsByKey: Map<string, string>,
 ): ContractRecord | undefined {
+  const { clientsByRow, storesByRow, diagnostics } = input;
   const { number, parentNumber, startDate, endDate, cycle, clientFee, payable } = row.values;
   if (!number) return undefined;
   const id = idsByKey.get(getNumberKey(number));
   const parentId = parentNumber ? idsByKey.get(getNumberKey(parentNumber)) : null;
   const client = clientsByRow.get(row);
   const store = storesByRow.get(row);
-  const partnerId = partnersByRow.get(row)?.id ?? store?.partnerId ?? null;
 
   if (parentId === undefined) {
     const message = `"${parentNumber}" is neither in the workbook nor an existing contract.`;
     diagnostics.addError(row, 'parentNumber', message);
-  }
-  if (partnerId && !isCellFilled(row, 'sharePct')) {
-    diagnostics.addError(row, 'sharePct', 'Required, because the contract has a partner.');
   }
   if (!startDate || !endDate) return undefined;
   diagnostics.checkRule(row, 'endDate', () => assertEndAfterStart({ startDate, endDate }));
@@ -67,7 +71,7 @@ function readContract(
     clientId: client.id,
     storeId: store?.id ?? null,
     parentId: parentId ?? null,
-    partnerId,
+    partnerId: getPartnerId(input, row),
     startDate,
     endDate,
     cycle,
@@ -76,6 +80,14 @@ function readContract(
     partnerSharePct: row.values.sharePct ?? 0,
     status: row.values.status ?? 'active',
   };
+}
+
+/** Covers rows with other errors too, so that one run lists every error. */
+function checkPartnerOfNewContract(input: ContractInput, row: ImportRow): void {
+  if (!getPartnerId(input, row)) return;
+  if (!isCellFilled(row, 'sharePct')) {
+    input.diagnostics.addError(row, 'sharePct', 'Required, because the contract has a partner.');
+  }
 }
 
 function checkNewContract(
@@ -128,7 +140,10 @@ function compareWithFirstRow(
 
 export function planContracts(input: ContractInput): Planned<ContractRecord>[] {
   const idsByKey = assignContractIds(input);
+  const storedKeys = new Set(input.stored.contracts.map(({ number }) => getNumberKey(number)));
   const contractRows = input.rows.flatMap((row) => {
+    const { number } = row.values;
+    if (number && !storedKeys.has(getNumberKey(number))) checkPartnerOfNewContract(input, row);
     const contract = readContract(input, row, idsByKey);
     return contract ? [{ row, contract }] : [];
   });
