@@ -69,6 +69,17 @@ describe('a new contract', () => {
     expect(listMessages(errors)).toEqual(['Required, because the contract has a partner.']);
   });
 
+  it("gets a warning if it is marked as having no partner but takes its store's", async () => {
+    const { warnings } = await importRows([
+      { ...CONTRACT_ROW, Store: 'Harbor', Partner: 'North' },
+      { ...CONTRACT_ROW, 'Contract number': 'HT-002', Store: 'Harbor', Partner: '无' },
+    ]);
+
+    expect(warnings).toMatchObject([
+      { rowNumber: 3, message: expect.stringContaining("gets its store's partner") },
+    ]);
+  });
+
   it('is refused for a terminated client', async () => {
     await createClient({ name: 'Lakeside Foods', status: 'terminated' });
 

@@ -88,6 +88,11 @@ function checkPartnerOfNewContract(input: ContractInput, row: ImportRow): void {
   if (!isCellFilled(row, 'sharePct')) {
     input.diagnostics.addError(row, 'sharePct', 'Required, because the contract has a partner.');
   }
+  if (row.header.columns.has('partner') && !isCellFilled(row, 'partner')) {
+    const message =
+      "Blank, so the contract gets its store's partner. If it has none, unlink the partner in the app before billing.";
+    input.diagnostics.addWarning(row, 'partner', message);
+  }
 }
 
 function checkNewContract(
