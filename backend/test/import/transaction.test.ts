@@ -106,6 +106,10 @@ it('refuses a first billing month that is closed', async () => {
   await expect(importRows([ROW], { firstBillingMonth: '2026-02' })).rejects.toThrow('is closed');
 });
 
+it('refuses a first billing month that is more than 12 months ahead', async () => {
+  await expect(importRows([ROW], { firstBillingMonth: '2062-03' })).rejects.toThrow('months ahead');
+});
+
 describe('the importing user', () => {
   it.each([
     ['business', 'contract.activate'],

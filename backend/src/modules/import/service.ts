@@ -5,7 +5,7 @@ import { runInTransaction } from '../../db/transaction.ts';
 import { getMonthOfDate } from '../../domain/calendar.ts';
 import { hasPermission, type Permission } from '../../domain/permissions.ts';
 import { OperatorError } from '../../operatorError.ts';
-import { assertMonthOpen } from '../periods/lock.ts';
+import { assertMonthBillable } from '../bills/generation.ts';
 import { Diagnostics, type Diagnostic } from './diagnostics.ts';
 import { planImport, type ImportPlan } from './plan.ts';
 import { lockStoredRecords } from './records.ts';
@@ -68,7 +68,7 @@ export async function importWorkbook(
 
   return runInTransaction(async () => {
     reportProgress(`Checking ${rows.length} rows`);
-    await assertMonthOpen(firstBillingMonth);
+    await assertMonthBillable(context, firstBillingMonth, '--first-billing-month');
     // A deadlock runs this callback again, so each attempt collects its own diagnostics.
     const diagnostics = new Diagnostics();
     const plan = planImport({ rows, stored: await lockStoredRecords(), diagnostics }, user.id);
