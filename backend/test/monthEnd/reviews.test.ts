@@ -45,6 +45,14 @@ it("shows finance the partner's latest decision", async () => {
   expect(await getReview()).toMatchObject({ status: 'disputed', comment: 'One store is missing' });
 });
 
+it('answers with the recorded review', async () => {
+  expect((await postReview()).body).toMatchObject({
+    month: '2026-02',
+    decision: 'confirmed',
+    closingBalanceCents: 1_000,
+  });
+});
+
 it('notifies finance of a decision', async () => {
   await postReview();
 

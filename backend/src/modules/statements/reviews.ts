@@ -28,6 +28,9 @@ export function serializeReview(
   currentFigures: StatementFigures,
 ): ReviewResponse {
   return {
+    month: review.month,
+    decision: review.decision,
+    closingBalanceCents: review.figures.closingBalanceCents,
     status: isDeepStrictEqual(review.figures, currentFigures) ? review.decision : 'outdated',
     comment: review.comment,
     reviewedByName: review.reviewer.displayName,
@@ -77,5 +80,5 @@ export async function reviewStatement(
     { recordType: 'StatementReview', recordId: review.id, action: 'created', newValues: values },
   ]);
   await notifyStatementReviewed(context, review, name);
-  return { status: decision, comment, reviewedByName: user.displayName, at: now };
+  return { ...body, status: decision, comment, reviewedByName: user.displayName, at: now };
 }

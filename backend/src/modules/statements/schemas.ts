@@ -29,6 +29,9 @@ const statementLineSchema = z
 export type StatementLine = z.input<typeof statementLineSchema>;
 
 export const reviewSchema = z.object({
+  month: z.string(),
+  decision: z.enum(REVIEW_DECISIONS),
+  closingBalanceCents: z.int().meta({ description: 'The balance that the partner reviewed' }),
   status: z.enum(REVIEW_STATUSES),
   comment: z.string(),
   reviewedByName: z.string(),
