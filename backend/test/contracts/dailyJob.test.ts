@@ -83,7 +83,7 @@ describe('writeRenewalReminders, for a contract that ends on 2026-12-31', () => 
     await runReminders('2026-12-01');
 
     expect((await Notification.findOne())?.translations.en.body).toBe(
-      'HT-001 for Sample Foods ends on 2026-12-31 and has not been renewed.',
+      'HT-001 for Sample Foods ends on 31 Dec 2026 and has not been renewed.',
     );
   });
 

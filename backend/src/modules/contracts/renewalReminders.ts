@@ -4,6 +4,7 @@ import { Notification } from '../../db/models/Notification.ts';
 import { User } from '../../db/models/User.ts';
 import { queryRows } from '../../db/sql.ts';
 import { listPermittedRoles } from '../../domain/permissions.ts';
+import { formatDate } from '../notifications/dateFormat.ts';
 import type { NotificationContent } from '../notifications/writer.ts';
 import { buildExpiringCondition, EXPIRING_LEAD_DAYS } from './renewalQueries.ts';
 
@@ -46,11 +47,11 @@ function buildContent({ contractId, number, endDate, clientName }: Reminder): No
     translations: {
       en: {
         title: 'Contract ending soon',
-        body: `${number} for ${clientName} ends on ${endDate} and has not been renewed.`,
+        body: `${number} for ${clientName} ends on ${formatDate(endDate, 'en')} and has not been renewed.`,
       },
       zh: {
         title: '合同即将到期',
-        body: `${clientName}的合同 ${number} 将于 ${endDate} 到期，尚未续签。`,
+        body: `${clientName}的合同 ${number} 将于${formatDate(endDate, 'zh')}到期，尚未续签。`,
       },
     },
   };

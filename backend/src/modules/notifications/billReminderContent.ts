@@ -1,7 +1,6 @@
-import { format } from 'date-fns/format';
-import { toLocalDate } from '../../domain/calendar.ts';
 import type { BillKind, Language } from '../../domain/enums.ts';
 import { formatCurrency } from '../../domain/moneyFormat.ts';
+import { formatDate } from './dateFormat.ts';
 import type { NotificationContent } from './writer.ts';
 
 export type ReminderType = 'due_soon' | 'overdue';
@@ -35,12 +34,6 @@ const TYPE_NAMES = {
   due_soon: { en: 'due soon', zh: '即将到期' },
   overdue: { en: 'overdue', zh: '已逾期' },
 };
-
-const DATE_PATTERNS = { en: 'd MMM yyyy', zh: 'yyyy年M月d日' };
-
-function formatDate(date: string, language: Language): string {
-  return format(toLocalDate(date), DATE_PATTERNS[language]);
-}
 
 function formatDueDates({ firstDueDate, lastDueDate }: ReminderGroup, language: Language): string {
   if (firstDueDate === lastDueDate) return formatDate(firstDueDate, language);
