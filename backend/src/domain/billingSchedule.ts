@@ -7,7 +7,7 @@ import {
 } from './calendar.ts';
 import type { Cycle } from './enums.ts';
 
-export const MONTHS_PER_CYCLE: Record<Cycle, number> = { monthly: 1, quarterly: 3 };
+const MONTHS_PER_CYCLE: Record<Cycle, number> = { monthly: 1, quarterly: 3 };
 
 export interface ContractTerm {
   startDate: string;

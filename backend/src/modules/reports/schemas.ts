@@ -8,7 +8,7 @@ export const cashFiguresShape = {
 
 const monthFiguresShape = { month: z.string(), ...cashFiguresShape };
 
-export const monthFiguresSchema = z.object(monthFiguresShape).meta({ id: 'MonthFigures' });
+const monthFiguresSchema = z.object(monthFiguresShape).meta({ id: 'MonthFigures' });
 export type MonthFigures = z.input<typeof monthFiguresSchema>;
 
 export const reportSchema = z
