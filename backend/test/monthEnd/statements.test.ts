@@ -1,5 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { expect, it } from 'vitest';
+import { insertRows } from '../../src/db/bulkInsert.ts';
+import { Payment } from '../../src/db/models/Payment.ts';
 import { createBill, createClient, createPartner, createUser } from '../support/factories.ts';
 import { requestAs, setUpTestServer } from '../support/server.ts';
 
@@ -53,6 +55,16 @@ it('pages the lines in date order', async () => {
     { type: 'payment', amountCents: 200 },
     { type: 'write_off', amountCents: 600, periodMonth: '2026-02' },
   ]);
+});
+
+it('returns every line to a request without a limit', async () => {
+  const bill = await createBill({ kind: 'payable', paidCents: 1 });
+  const payment = await Payment.findOne({ where: { billId: bill.id }, raw: true });
+  await insertRows(Payment, Array(600).fill({ ...payment, id: undefined }));
+
+  const { body } = await getAsFinance('/statements', { kind: 'payable', month: '2026-03' });
+
+  expect(body.lines).toHaveLength(602);
 });
 
 it('exports a running balance', async () => {

@@ -9,8 +9,6 @@ import {
 import { monthField, optionalNoteField, timestampSchema } from '../../http/fields.ts';
 import { counterpartyQuerySchema } from '../balances/counterparty.ts';
 
-const DEFAULT_LINE_COUNT = 500;
-
 const statementLineSchema = z
   .object({
     id: z
@@ -63,7 +61,13 @@ export const statementQuerySchema = counterpartyQuerySchema.extend({ month: mont
 export type StatementQuery = z.output<typeof statementQuerySchema>;
 
 export const pagedStatementQuerySchema = statementQuerySchema.extend({
-  limit: z.coerce.number().int().min(1).max(MAX_STATEMENT_PAGE_SIZE).default(DEFAULT_LINE_COUNT),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_STATEMENT_PAGE_SIZE)
+    .optional()
+    .meta({ description: 'Without it, `lines` is complete' }),
   cursor: z.string().optional(),
 });
 
