@@ -5,32 +5,29 @@ import { RecordPaymentModal } from './RecordPaymentModal';
 import { SettleBillModal } from './SettleBillModal';
 import { usePaymentDialog } from './usePaymentDialog';
 
-interface BillLoaderProps {
+const MODALS = { payment: RecordPaymentModal, settle: SettleBillModal };
+
+interface PaymentDialogProps {
+  dialogName: keyof typeof MODALS;
   billId: string;
-  renderBill: (bill: Bill) => ReactNode;
+  bills: Bill[] | undefined;
+  onClose: () => void;
 }
 
-function BillLoader({ billId, renderBill }: BillLoaderProps): ReactNode {
-  const { data: bill } = useBill(billId);
-  return bill && renderBill(bill);
+/**
+ * Stays mounted when its bill enters or leaves `bills`: iOS does not present a modal while another
+ * one is being dismissed.
+ */
+function PaymentDialog({ dialogName, billId, bills, onClose }: PaymentDialogProps): ReactNode {
+  // The bill of a restored draft, or one that another user changed, may be outside the list.
+  const { data: fetchedBill } = useBill(billId);
+  const bill = bills?.find(({ id }) => id === billId) ?? fetchedBill;
+  const PaymentModal = MODALS[dialogName];
+  return bill && <PaymentModal bill={bill} onClose={onClose} />;
 }
 
 /** Shows the dialog that `PaymentButtons` opened for one of a list's `bills`. */
 export function PaymentDialogHost({ bills }: { bills: Bill[] | undefined }): ReactNode {
   const { target, closeDialog } = usePaymentDialog();
-  if (!target) return null;
-
-  const renderDialog = (bill: Bill): ReactNode =>
-    target.dialogName === 'payment' ? (
-      <RecordPaymentModal bill={bill} onClose={closeDialog} />
-    ) : (
-      <SettleBillModal bill={bill} onClose={closeDialog} />
-    );
-  const listedBill = bills?.find(({ id }) => id === target.billId);
-  // The bill of a restored draft, or one that another user changed, may be outside the list.
-  return listedBill ? (
-    renderDialog(listedBill)
-  ) : (
-    <BillLoader billId={target.billId} renderBill={renderDialog} />
-  );
+  return target && <PaymentDialog {...target} bills={bills} onClose={closeDialog} />;
 }

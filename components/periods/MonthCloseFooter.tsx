@@ -23,19 +23,21 @@ export function MonthCloseFooter({ month, isClosed }: MonthCloseFooterProps): Re
   const action = isClosed ? 'reopen' : 'close';
   if (!useHasPermission(`period.${action}`)) return null;
 
+  // `isClosed` can change while a dialog is open, which must keep naming the write that it sends.
+  const dialogAction = dialogName === 'reopen' ? 'reopen' : 'close';
   const modalProps = {
-    title: t(`periods.${action}.action`, { month }),
-    draftKey: `period/${month}/${action}`,
+    title: t(`periods.${dialogAction}.action`, { month }),
+    draftKey: `period/${month}/${dialogAction}`,
     submitLabel: t('common.confirm'),
-    successMessage: t(`periods.${action}.success`, { month }),
+    successMessage: t(`periods.${dialogAction}.success`, { month }),
     onClose: closeDialog,
   };
-  const effect = <Notice tone="amber" message={t(`periods.${action}.effect`)} />;
+  const effect = <Notice tone="amber" message={t(`periods.${dialogAction}.effect`)} />;
   return (
     <ScreenFooter>
       <WriteButton
         variant={isClosed ? 'danger' : 'primary'}
-        label={modalProps.title}
+        label={t(`periods.${action}.action`, { month })}
         onPress={() => openDialog(action)}
       />
       {dialogName === 'close' && (

@@ -1,4 +1,6 @@
-import { pressButton } from '../support/actions';
+import { screen } from 'expo-router/testing-library';
+import { HEALTH_CHECK_INTERVAL_MS } from '@/hooks/useConnectivityMonitor';
+import { advanceTime, pressButton } from '../support/actions';
 import { renderApp, restartApp, signInAs } from '../support/renderApp';
 
 /** Returns the server's periods after the month was closed. */
@@ -23,4 +25,13 @@ it('closes a month again that was reopened after a close whose response was lost
   await pressButton('Confirm');
 
   expect(periods.closedThroughMonth).toBe('2026-03');
+});
+
+it("keeps the close dialog's title when a refetch shows the month as closed", async () => {
+  await closeMonthWithLostResponse();
+
+  await advanceTime(HEALTH_CHECK_INTERVAL_MS);
+  await screen.findByRole('button', { name: /^Reopen/ });
+
+  expect(screen.getByRole('heading', { name: /^Close March 2026/ })).toBeOnTheScreen();
 });
