@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
@@ -8,7 +9,13 @@ import {
 } from '../../src/domain/billingSchedule.ts';
 import { addDaysToDate, getMonthOfDate } from '../../src/domain/calendar.ts';
 import { CYCLES } from '../../src/domain/enums.ts';
-import { createClient, createContract, createPartner, createStore } from '../support/factories.ts';
+import {
+  createBill,
+  createClient,
+  createContract,
+  createPartner,
+  createStore,
+} from '../support/factories.ts';
 import { setUpTestServer } from '../support/server.ts';
 import { createChild, getContract, patchContract, postRenew, postVoid } from './support.ts';
 
@@ -142,6 +149,29 @@ describe('POST /contracts/:id/renew', () => {
     const response = await postRenew(await createContract({ endDate: '2080-12-31' }));
 
     expect(response.body.errors).toMatchObject([{ field: 'endDate', code: 'date_out_of_range' }]);
+  });
+});
+
+describe("renewing a contract whose early end kept April's prepaid bill", () => {
+  async function createEndedContract() {
+    const contract = await createContract({ status: 'ended', endDate: '2026-03-15' });
+    await createBill({
+      contractId: contract.id,
+      periodMonth: '2026-04',
+      paidCents: 1,
+      generationId: randomUUID(),
+    });
+    return contract;
+  }
+
+  it('starts in May', async () => {
+    expect((await postRenew(await createEndedContract())).body.startDate).toBe('2026-05-01');
+  });
+
+  it('rejects a start in April', async () => {
+    const response = await postRenew(await createEndedContract(), { startDate: '2026-04-01' });
+
+    expect(response.body.code).toBe('renewal_starts_too_early');
   });
 });
 

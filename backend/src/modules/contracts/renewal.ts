@@ -8,7 +8,7 @@ import { isRenewableStatus } from '../../domain/contractActions.ts';
 import { BusinessRuleError } from '../../http/problems.ts';
 import { validateInput } from '../../http/validation.ts';
 import { createDraft } from './drafts.ts';
-import { findRenewal, getRenewalDefaults } from './renewalQueries.ts';
+import { findRenewal, getCoveredTerm, getRenewalDefaults } from './renewalQueries.ts';
 import {
   createContractBodySchema,
   type ContractDetailResponse,
@@ -19,8 +19,8 @@ function getFirstUncoveredMonth(term: ContractTerm): string {
   return getMonthOfDate(getNextCycleStartDate(term));
 }
 
-function assertStartsAfterOriginal(startDate: string, original: Contract): void {
-  const month = getFirstUncoveredMonth(original);
+async function assertStartsAfterOriginal(startDate: string, original: Contract): Promise<void> {
+  const month = getFirstUncoveredMonth(await getCoveredTerm(original));
   if (getMonthOfDate(startDate) < month) {
     throw new BusinessRuleError(
       'renewal_starts_too_early',
@@ -60,7 +60,7 @@ export async function assertValidRenewalLinks(
     : null;
   if (original && original.status !== 'voided') {
     assertSameClient(terms.clientId, original);
-    assertStartsAfterOriginal(terms.startDate, original);
+    await assertStartsAfterOriginal(terms.startDate, original);
   }
   const renewal = await findRenewal(user, terms.id);
   if (renewal) {
@@ -96,6 +96,6 @@ export async function renewContract(
     ...(await getRenewalDefaults(context.user, original)),
     ...body,
   });
-  assertStartsAfterOriginal(terms.startDate, original);
+  await assertStartsAfterOriginal(terms.startDate, original);
   return createDraft(context, { ...terms, renewedFromId: original.id });
 }

@@ -1,8 +1,10 @@
+import { Op } from 'sequelize';
 import type { Actor } from '../../context.ts';
+import { Bill } from '../../db/models/Bill.ts';
 import { Contract } from '../../db/models/Contract.ts';
 import { buildWhere, escapeValue } from '../../db/sql.ts';
-import { getRenewalTerm } from '../../domain/billingSchedule.ts';
-import { addDaysToDate } from '../../domain/calendar.ts';
+import { getRenewalTerm, type ContractTerm } from '../../domain/billingSchedule.ts';
+import { addDaysToDate, addMonthsToMonth, getFirstDayOfMonth } from '../../domain/calendar.ts';
 import type { ContractDetailResponse, RenewalDefaults } from './schemas.ts';
 import { buildContractScope } from './scope.ts';
 
@@ -35,6 +37,23 @@ export function findRenewal(user: Actor, contractId: string): Promise<Contract |
   });
 }
 
+/** Returns the term of `contract`, extended over the cycles whose bills an early end kept. */
+export async function getCoveredTerm({
+  id,
+  startDate,
+  endDate,
+  cycle,
+}: Contract): Promise<ContractTerm> {
+  const lastBill = await Bill.findOne({
+    where: { contractId: id, voided: false, generationId: { [Op.ne]: null } },
+    order: [['periodMonth', 'DESC']],
+  });
+  const billedUntil = lastBill
+    ? getFirstDayOfMonth(addMonthsToMonth(lastBill.periodMonth, 1))
+    : endDate;
+  return { startDate, cycle, endDate: billedUntil > endDate ? billedUntil : endDate };
+}
+
 /**
  * A child's renewal stays under its parent if that covers the new term, or else under the parent's
  * renewal if that does. Otherwise it has no parent.
@@ -43,7 +62,7 @@ export async function getRenewalDefaults(
   user: Actor,
   contract: Contract,
 ): Promise<RenewalDefaults> {
-  const { startDate, endDate } = getRenewalTerm(contract);
+  const { startDate, endDate } = getRenewalTerm(await getCoveredTerm(contract));
   const parent = contract.parentId
     ? await Contract.findOne({
         where: buildWhere([
