@@ -19,6 +19,7 @@ import {
   parsePhone,
 } from '@domain/textInput';
 import { translateErrorCode } from './errorMessages';
+import { getCurrency } from './format';
 
 /** The value of a picker field. It keeps the label so that a restored draft can show it offline. */
 export interface PickedRecord {
@@ -59,11 +60,11 @@ export const sharePctField = createField((text: string) =>
   parseSharePct(text, getDecimalSeparator()),
 );
 export const amountField = createField((text: string) =>
-  parseAmountCents(text, getDecimalSeparator()),
+  parseAmountCents(text, getCurrency(), getDecimalSeparator()),
 );
 
 export const positiveAmountField = createField((text: string): ParseResult<number> => {
-  const result = parseAmountCents(text, getDecimalSeparator());
+  const result = parseAmountCents(text, getCurrency(), getDecimalSeparator());
   return result.ok && result.value === 0 ? { ok: false, code: 'amount_not_positive' } : result;
 });
 

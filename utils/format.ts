@@ -6,8 +6,12 @@ import { formatCurrency } from '@domain/moneyFormat';
 import { useSession } from '@/state/session';
 import { getCompanyDateTime, getToday } from './companyTime';
 
+export function getCurrency(): string {
+  return useSession.getState().user?.currency ?? 'CNY';
+}
+
 export function formatMoney(cents: number): string {
-  return formatCurrency(cents, useSession.getState().user?.currency ?? 'CNY');
+  return formatCurrency(cents, getCurrency());
 }
 
 export function formatDate(date: string): string {

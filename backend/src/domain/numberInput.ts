@@ -1,10 +1,12 @@
 import { MAX_AMOUNT_CENTS, MAX_PAYMENT_TERM_DAYS } from './limits.ts';
+import { formatCurrency } from './moneyFormat.ts';
 import type { ParseResult } from './parseResult.ts';
 import { normalizeWidth } from './textInput.ts';
 
 export type DecimalSeparator = '.' | ',';
 
-const CURRENCY_MARKS = /^(CN¥|[¥$€£]|CNY|RMB)|(元|CNY|RMB)$/gi;
+const CURRENCY_MARKS = /^([A-Z]{0,2}[¥$€£]|[A-Z]{3}(?= ?\d))|(元|(?<=\d ?)[A-Z]{3})$/g;
+const YUAN_MARKS = ['元', 'RMB', 'CN¥'];
 
 /** Accepted notations. Group 1 is the integer part with its grouping, group 2 the fraction. */
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp[]> = {
@@ -34,14 +36,21 @@ function parseHundredths(text: string, separator: DecimalSeparator): ParseResult
   return { ok: true, value: Number(integerPart.replace(/\D/g, '') + fractionPart.padEnd(2, '0')) };
 }
 
+function isMarkOfCurrency(mark: string, currency: string): boolean {
+  if (mark === currency || formatCurrency(0, currency).includes(mark)) return true;
+  return currency === 'CNY' && YUAN_MARKS.includes(mark);
+}
+
 export function parseAmountCents(
   text: string,
+  currency: string,
   separator: DecimalSeparator = '.',
 ): ParseResult<number> {
-  const result = parseHundredths(
-    normalizeWidth(text).replace(CURRENCY_MARKS, '').trim(),
-    separator,
-  );
+  const amountText = normalizeWidth(text).toUpperCase();
+  if (amountText.match(CURRENCY_MARKS)?.some((mark) => !isMarkOfCurrency(mark, currency))) {
+    return { ok: false, code: 'other_currency', params: { currency } };
+  }
+  const result = parseHundredths(amountText.replace(CURRENCY_MARKS, '').trim(), separator);
   if (result.ok && result.value > MAX_AMOUNT_CENTS) {
     return { ok: false, code: 'amount_too_large', params: { limitCents: MAX_AMOUNT_CENTS } };
   }

@@ -12,6 +12,7 @@ export const FIELD_ERROR_CODES = [
   'date_out_of_range',
   'invalid_number',
   'negative_number',
+  'other_currency',
   'ambiguous_separator',
   'too_many_decimals',
   'not_integer',

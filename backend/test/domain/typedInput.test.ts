@@ -8,6 +8,7 @@ describe('parseAmountCents', () => {
     ['10,000.00', '.', 1_000_000],
     ['¥10000', '.', 1_000_000],
     ['￥10000', '.', 1_000_000],
+    ['rmb 10000', '.', 1_000_000],
     ['10000元', '.', 1_000_000],
     [' 10000 ', '.', 1_000_000],
     ['１０，０００', '.', 1_000_000],
@@ -18,7 +19,7 @@ describe('parseAmountCents', () => {
     ['10,000.00', ',', 1_000_000],
     ['100,000,000.00', '.', 10_000_000_000],
   ])('reads "%s" with decimal separator "%s" as %i cents', (text, separator, value) => {
-    expect(parseAmountCents(text, separator)).toEqual({ ok: true, value });
+    expect(parseAmountCents(text, 'CNY', separator)).toEqual({ ok: true, value });
   });
 
   it.each([
@@ -26,10 +27,16 @@ describe('parseAmountCents', () => {
     ['10,00', 'ambiguous_separator'],
     ['1.005', 'too_many_decimals'],
     ['1e5', 'invalid_number'],
+    ['$1,000', 'other_currency'],
+    ['1000 usd', 'other_currency'],
     ['-1', 'negative_number'],
     ['100,000,000.01', 'amount_too_large'],
   ])('rejects "%s" with %s', (text, code) => {
-    expect(parseAmountCents(text)).toMatchObject({ ok: false, code });
+    expect(parseAmountCents(text, 'CNY')).toMatchObject({ ok: false, code });
+  });
+
+  it('reads a dollar sign when the currency is USD', () => {
+    expect(parseAmountCents('$10', 'USD')).toEqual({ ok: true, value: 1_000 });
   });
 });
 

@@ -101,6 +101,7 @@ describe('an amount', () => {
     [1.005, 'has more than 2 decimal places'],
     [-1, 'is negative'],
     ['10,00', 'has an ambiguous separator'],
+    ['$1,000', 'is not in CNY'],
     ['1.5万', 'is not a number'],
     ['¥', 'has no value'],
     [DATE_CELL, 'is not a number'],
@@ -173,6 +174,12 @@ describe('text', () => {
 });
 
 describe('a contract number', () => {
+  it('keeps the trailing zero that its number format shows', async () => {
+    expect((await readValues('Contract number', { value: 2026.1, numFmt: '0.00' })).number).toBe(
+      '2026.10',
+    );
+  });
+
   it('keeps the prefix and zeros that its number format shows', async () => {
     const cell = { value: 7, numFmt: '"HT-"0000' };
 

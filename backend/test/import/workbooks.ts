@@ -77,7 +77,7 @@ export async function saveEditedWorkbook(sheet, entryPath, oldXml, newXml) {
 /** Reads a workbook's cells without a database. */
 export async function parseFile(filePath) {
   const diagnostics = new Diagnostics();
-  const rows = parseRows(listFilledSheets(await readWorkbookFile(filePath)), diagnostics);
+  const rows = parseRows(listFilledSheets(await readWorkbookFile(filePath)), 'CNY', diagnostics);
   return { values: rows.map(({ values }) => values), ...diagnostics };
 }
 

@@ -15,6 +15,7 @@ export function describeErrorCode(code: ErrorCode, params: ErrorParams = {}): st
     date_out_of_range: `is outside ${params.minDate} to ${params.maxDate}`,
     invalid_number: 'is not a number',
     negative_number: 'is negative',
+    other_currency: `is not in ${params.currency}. Convert it in the workbook`,
     ambiguous_separator: 'has an ambiguous separator. Type it as in 10000.50',
     too_many_decimals: 'has more than 2 decimal places. Round it in the workbook',
     amount_too_large: `is more than ${formatDecimal(Number(params.limitCents))}`,

@@ -106,11 +106,11 @@ export function parseDateCell(cell: Cell): CellResult<string> {
     : rejectCell('is ambiguous or not a date. Type the year first, as in 2026-01-05');
 }
 
-export function parseAmountCell(cell: Cell): CellResult<number> {
+export function parseAmountCell(cell: Cell, currency: string): CellResult<number> {
   if (cell.isMergedFromAbove) {
     return rejectCell('is merged over several rows, so it may be their total. Type each amount');
   }
-  return convertResult(parseAmountCents(cell.text));
+  return convertResult(parseAmountCents(cell.text, currency));
 }
 
 export function parseShareCell(cell: Cell): CellResult<number> {

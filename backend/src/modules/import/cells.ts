@@ -17,7 +17,7 @@ export interface Cell {
   kind: 'text' | 'number' | 'percent' | 'date' | 'error' | 'uncalculated';
   /** The value as text: `10000.5`, `25%`, `2026-01-05`, `#REF!`, `=A1*2`. Never empty. */
   text: string;
-  /** An integer as a zero-padding format such as `"HT-"0000` shows it. */
+  /** A number as a zero-padding format such as `"HT-"0000` or `0.00` shows it. */
   paddedText?: string;
   /** A number read as a date. A file has no format code for Chinese built-in date formats. */
   serialDate?: string;
@@ -51,7 +51,9 @@ function convertNumber(source: CellObject, dateSystem: DateSystem): Cell {
   if (/[ymd]/i.test(formatTokens)) return { kind: 'date', text: serialDate };
   if (formatTokens.includes('%')) return { kind: 'percent', text: `${formatNumber(value * 100)}%` };
 
-  const isPadded = Number.isInteger(value) && /^[0 -]*00$/.test(formatTokens);
+  const isPadded = Number.isInteger(value)
+    ? /^[0 -]*00$/.test(formatTokens)
+    : /^0\.0+$/.test(formatTokens) && Number(utils.format_cell(source)) === value;
   const paddedText = isPadded ? utils.format_cell(source) : undefined;
   return { kind: 'number', text: formatNumber(value), paddedText, serialDate };
 }

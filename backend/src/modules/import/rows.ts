@@ -50,15 +50,20 @@ function getSkipReason(row: SheetRow, cellsByColumn: Map<Column, Cell>): string 
   return undefined;
 }
 
-function parseCell(column: Column, cell: Cell): CellResult<string | number> {
+function parseCell(column: Column, cell: Cell, currency: string): CellResult<string | number> {
   if (cell.kind === 'error') return { ok: false, cause: 'is a formula error' };
   if (cell.kind === 'uncalculated') {
     return { ok: false, cause: 'has no saved result. Open the workbook and save it again' };
   }
-  return COLUMNS[column].parse(cell);
+  return COLUMNS[column].parse(cell, currency);
 }
 
-function parseSheetRows(sheet: Sheet, header: Header, diagnostics: Diagnostics): ImportRow[] {
+function parseSheetRows(
+  sheet: Sheet,
+  header: Header,
+  currency: string,
+  diagnostics: Diagnostics,
+): ImportRow[] {
   const rows: ImportRow[] = [];
   for (const sheetRow of sheet.rows.filter(({ rowNumber }) => rowNumber > header.rowNumber)) {
     const { rowNumber } = sheetRow;
@@ -72,7 +77,7 @@ function parseSheetRows(sheet: Sheet, header: Header, diagnostics: Diagnostics):
 
     const row: ImportRow = { header, rowNumber, values: {}, invalidColumns: [] };
     for (const [column, cell] of cellsByColumn) {
-      const result = parseCell(column, cell);
+      const result = parseCell(column, cell, currency);
       if (result.ok) {
         Object.assign(row.values, { [column]: result.value });
       } else {
@@ -87,13 +92,17 @@ function parseSheetRows(sheet: Sheet, header: Header, diagnostics: Diagnostics):
 }
 
 /** Parses the records of every visible sheet that has a header. */
-export function parseRows(sheets: Sheet[], diagnostics: Diagnostics): ImportRow[] {
+export function parseRows(
+  sheets: Sheet[],
+  currency: string,
+  diagnostics: Diagnostics,
+): ImportRow[] {
   // Among several sheets, a lone "Client" cell is more often part of instructions than a header.
   const minColumnCount = sheets.length === 1 ? 1 : 2;
   const clientHeader = `"${COLUMNS.client.en}" or "${COLUMNS.client.zh}"`;
   const rows = sheets.flatMap((sheet) => {
     const header = sheet.isHidden ? undefined : readHeader(sheet, minColumnCount, diagnostics);
-    if (header) return parseSheetRows(sheet, header, diagnostics);
+    if (header) return parseSheetRows(sheet, header, currency, diagnostics);
     const reason = sheet.isHidden ? 'it is hidden' : `it has no header row with ${clientHeader}`;
     diagnostics.warnings.push({ sheetName: sheet.name, message: `Skipped: ${reason}.` });
     return [];

@@ -64,7 +64,11 @@ export async function importWorkbook(
 
   reportProgress(`Reading ${filePath}`);
   const cellDiagnostics = new Diagnostics();
-  const rows = parseRows(listFilledSheets(await readWorkbookFile(filePath)), cellDiagnostics);
+  const rows = parseRows(
+    listFilledSheets(await readWorkbookFile(filePath)),
+    context.config.currency,
+    cellDiagnostics,
+  );
 
   return runInTransaction(async () => {
     reportProgress(`Checking ${rows.length} rows`);
