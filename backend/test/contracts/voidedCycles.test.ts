@@ -24,7 +24,7 @@ describe('finance is told which bills to create by hand', () => {
 
     await patchContract(contract, { endDate: '2026-12-31' });
 
-    await expectNotification(contract, '2026-04, 2026-05');
+    await expectNotification(contract, 'April 2026, May 2026');
   });
 
   it('when an extension adds a cycle in the month of a voided manual bill', async () => {
@@ -33,7 +33,7 @@ describe('finance is told which bills to create by hand', () => {
 
     await patchContract(contract, { endDate: '2027-06-30' });
 
-    await expectNotification(contract, '2027-01');
+    await expectNotification(contract, 'January 2027');
   });
 
   it("when a new partner follows the former partner's voided shares", async () => {
@@ -42,7 +42,7 @@ describe('finance is told which bills to create by hand', () => {
 
     await patchContract(contract, { partnerId: (await createPartner()).id });
 
-    await expectNotification(contract, '2026-01, 2026-02');
+    await expectNotification(contract, 'January 2026, February 2026');
   });
 });
 

@@ -3,6 +3,7 @@ import { queryRow } from '../../db/sql.ts';
 import type { Language } from '../../domain/enums.ts';
 import { formatCurrency } from '../../domain/moneyFormat.ts';
 import type { BillResponse } from '../bills/schemas.ts';
+import { formatMonth } from '../notifications/dateFormat.ts';
 import { notifyUsers } from '../notifications/writer.ts';
 
 export function composePaymentTitles(
@@ -31,7 +32,8 @@ export async function notifyPaymentRecorded(
     { contractId: bill.contractId },
   );
   const titles = composePaymentTitles(context, bill, amountCents);
-  const body = `${bill.clientName} · ${bill.contractNumber} · ${bill.periodMonth}`;
+  const composeBody = (language: Language): string =>
+    `${bill.clientName} · ${bill.contractNumber} · ${formatMonth(bill.periodMonth, language)}`;
 
   await notifyUsers(
     context,
@@ -40,7 +42,10 @@ export async function notifyPaymentRecorded(
       type: 'payment_received',
       targetType: 'bill',
       targetId: bill.id,
-      translations: { en: { title: titles.en, body }, zh: { title: titles.zh, body } },
+      translations: {
+        en: { title: titles.en, body: composeBody('en') },
+        zh: { title: titles.zh, body: composeBody('zh') },
+      },
     },
   );
 }

@@ -1,5 +1,7 @@
 import type { ServiceContext } from '../../context.ts';
 import type { StatementReview } from '../../db/models/StatementReview.ts';
+import type { Language } from '../../domain/enums.ts';
+import { formatMonth } from '../notifications/dateFormat.ts';
 import { notifyUsers } from '../notifications/writer.ts';
 
 const TITLES = {
@@ -12,7 +14,8 @@ export function notifyStatementReviewed(
   { partnerId, month, decision, comment }: StatementReview,
   partnerName: string,
 ): Promise<void> {
-  const body = [partnerName, month, comment].filter(Boolean).join(' · ');
+  const composeBody = (language: Language): string =>
+    [partnerName, formatMonth(month, language), comment].filter(Boolean).join(' · ');
   return notifyUsers(
     context,
     { roles: ['finance'] },
@@ -21,8 +24,8 @@ export function notifyStatementReviewed(
       targetType: 'statement',
       targetParams: { kind: 'partner_share', partnerId, month },
       translations: {
-        en: { title: TITLES[decision].en, body },
-        zh: { title: TITLES[decision].zh, body },
+        en: { title: TITLES[decision].en, body: composeBody('en') },
+        zh: { title: TITLES[decision].zh, body: composeBody('zh') },
       },
     },
   );
