@@ -57,7 +57,7 @@ it('pages the lines in date order', async () => {
   ]);
 });
 
-it('returns every line to a request without a limit', async () => {
+it('returns a long statement in one page by default', async () => {
   const bill = await createBill({ kind: 'payable', paidCents: 1 });
   const payment = await Payment.findOne({ where: { billId: bill.id }, raw: true });
   await insertRows(Payment, Array(600).fill({ ...payment, id: undefined }));

@@ -66,8 +66,7 @@ export const pagedStatementQuerySchema = statementQuerySchema.extend({
     .int()
     .min(1)
     .max(MAX_STATEMENT_PAGE_SIZE)
-    .optional()
-    .meta({ description: 'Without it, `lines` is complete' }),
+    .default(MAX_STATEMENT_PAGE_SIZE),
   cursor: z.string().optional(),
 });
 
