@@ -1,11 +1,12 @@
 import { PassThrough, Readable } from 'node:stream';
-import { stringify } from 'csv-stringify/sync';
+import Papa from 'papaparse';
 import { readInSnapshot } from '../db/snapshot.ts';
 import type { Language } from '../domain/enums.ts';
 import { formatDecimal } from '../domain/moneyFormat.ts';
 
 export const CSV_CONTENT_TYPE = 'text/csv';
 
+const PREFETCH_BATCH_COUNT = 2;
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Chinese editions of Excel also start a formula at the full-width signs. */
 const FORMULA_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
@@ -47,13 +48,12 @@ export function defineDateColumn<Row>(
 }
 
 function formatRecords(records: string[][]): string {
-  // With a CRLF delimiter, csv-stringify needs quoted_match to quote a lone CR or LF.
-  return stringify(records, { record_delimiter: 'windows', quoted_match: /[\r\n]/ });
+  return records.length > 0 ? `${Papa.unparse(records)}\r\n` : '';
 }
 
 /**
- * Returns an RFC 4180 file in UTF-8 with a byte-order mark. It reads the next of `batches` only
- * when the consumer has taken the previous one.
+ * Returns an RFC 4180 file in UTF-8 with a byte-order mark. It reads `batches` at most
+ * `PREFETCH_BATCH_COUNT` ahead of the consumer, so that a query runs while a batch is formatted.
  */
 export function createCsvStream<Row>(
   columns: CsvColumn<Row>[],
@@ -62,7 +62,10 @@ export function createCsvStream<Row>(
 ): Readable {
   async function* generateChunks(): AsyncGenerator<string> {
     yield BYTE_ORDER_MARK + formatRecords([columns.map(({ header }) => header[language])]);
-    for await (const rows of batches) {
+    const prefetchedBatches: AsyncIterable<Row[]> = Readable.from(batches, {
+      highWaterMark: PREFETCH_BATCH_COUNT,
+    });
+    for await (const rows of prefetchedBatches) {
       yield formatRecords(rows.map((row) => columns.map((column) => column.formatCell(row))));
     }
   }
