@@ -14,7 +14,7 @@ export async function getForecast(today: string): Promise<ForecastResponse> {
   const groups = await listScheduleGroups({ fromMonth, toMonth });
   const groupFigures = groups.map(({ cycles, contracts }) => ({
     periodMonths: new Set(cycles.map(({ periodMonth }) => periodMonth)),
-    ...calculateCashFigures(contracts.flatMap(listCycleAmounts)),
+    ...sumCashFigures(contracts.map(listCycleAmounts).map(calculateCashFigures)),
   }));
   return {
     months: listMonths(fromMonth, toMonth).map((month) => ({
