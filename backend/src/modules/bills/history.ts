@@ -3,7 +3,7 @@ import type { Bill } from '../../db/models/Bill.ts';
 import { mapPage, type Page, type PageQuery } from '../../http/paging.ts';
 import { listHistory } from '../audit/history.ts';
 import type { AuditEventResponse } from '../audit/schemas.ts';
-import { getVisibleReason } from './scope.ts';
+import { canReadReasons } from './scope.ts';
 
 export async function listBillHistory(
   { user }: UserContext,
@@ -16,6 +16,6 @@ export async function listBillHistory(
     ...event,
     // The values of a generation event describe the whole company's run, not this bill.
     newValues: event.action === 'generated' ? {} : event.newValues,
-    reason: getVisibleReason(user, event.reason),
+    reason: canReadReasons(user) ? event.reason : null,
   }));
 }

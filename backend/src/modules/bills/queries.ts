@@ -4,9 +4,9 @@ import { Bill } from '../../db/models/Bill.ts';
 import { buildWhere, queryRows } from '../../db/sql.ts';
 import { WRITE_LOCK } from '../../db/transaction.ts';
 import { hasPermission } from '../../domain/permissions.ts';
-import { createPage, mapPage, type Page, type PageQuery } from '../../http/paging.ts';
+import { createPage, type PageQuery } from '../../http/paging.ts';
 import { assertPermission, NotFoundError } from '../../http/problems.ts';
-import { listBillPayments, listMonthPayments } from '../payments/queries.ts';
+import { buildBillPaymentsExpression, buildMonthPaymentCondition } from '../payments/queries.ts';
 import type {
   BillDetailResponse,
   BillPageResponse,
@@ -41,36 +41,27 @@ export function lockBill(context: UserContext, id: string): Promise<Bill> {
   return findBill(context, id, { lock: WRITE_LOCK });
 }
 
-function selectBills(
+function selectBills<Row extends BillResponse>(
   context: UserContext,
   query: BillCriteria & PageQuery,
-): Promise<BillResponse[]> {
-  const extraColumns = [BILL_RESPONSE_COLUMNS];
-  if (hasPermission(context.user.role, 'bill.write')) {
-    extraColumns.push(buildReceivableStatusColumn(context.today));
+  extraColumns: string[] = [],
+): Promise<Row[]> {
+  const { user, today } = context;
+  const columns = [BILL_RESPONSE_COLUMNS, ...extraColumns];
+  if (hasPermission(user.role, 'bill.write')) columns.push(buildReceivableStatusColumn(today));
+  if (query.paidMonth) {
+    const condition = buildMonthPaymentCondition(query.paidMonth);
+    columns.push(`${buildBillPaymentsExpression(user, condition)} AS "monthPayments"`);
   }
-  return queryRows(buildBillPageQuery(context, query, extraColumns));
+  return queryRows(buildBillPageQuery(context, query, columns));
 }
 
 export async function getBillDetail(context: UserContext, id: string): Promise<BillDetailResponse> {
-  const [bill] = await selectBills(context, { id, searchCondition: 'TRUE', limit: 1 });
+  const query = { id, searchCondition: 'TRUE', limit: 1 };
+  const paymentsColumn = `${buildBillPaymentsExpression(context.user)} AS payments`;
+  const [bill] = await selectBills<BillDetailResponse>(context, query, [paymentsColumn]);
   if (!bill) throw new NotFoundError('Bill', id);
-  return { ...bill, payments: await listBillPayments(context, id) };
-}
-
-async function findBillPage(
-  context: UserContext,
-  query: BillCriteria & PageQuery,
-): Promise<Page<BillResponse>> {
-  const page = createPage(await selectBills(context, query), BILL_KEYSET, query.limit);
-  if (!query.paidMonth) return page;
-
-  const billIds = page.items.map(({ id }) => id);
-  const payments = await listMonthPayments(context, billIds, query.paidMonth);
-  return mapPage(page, (bill) => ({
-    ...bill,
-    monthPayments: payments.filter(({ billId }) => billId === bill.id),
-  }));
+  return bill;
 }
 
 export async function listBills(
@@ -82,9 +73,9 @@ export async function listBills(
     ...query,
     searchCondition: await resolveBillSearch(context.user, query.search),
   };
-  const [page, totals] = await Promise.all([
-    findBillPage(context, criteria),
+  const [bills, totals] = await Promise.all([
+    selectBills(context, criteria),
     calculateTotals(context, criteria),
   ]);
-  return { ...page, ...totals };
+  return { ...createPage(bills, BILL_KEYSET, query.limit), ...totals };
 }

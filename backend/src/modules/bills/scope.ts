@@ -22,6 +22,6 @@ export function buildBillScope(user: Actor, tableAlias = '"Bill"'): string {
 }
 
 /** A reason is free text by company staff that may name another partner, so no partner gets it. */
-export function getVisibleReason(user: Actor, reason: string | null): string | null {
-  return user.role === 'partner' ? null : reason;
+export function canReadReasons(user: Actor): boolean {
+  return user.role !== 'partner';
 }

@@ -122,7 +122,7 @@ export function buildBillSource({ user, today }: UserContext, filter: BillCriter
 
 /**
  * Returns a query for the `BillSummary` rows of `createPage`, or for all rows without `query.limit`.
- * It joins names to those rows only.
+ * It reads names for those rows only, in subqueries, which PostgreSQL plans faster than joins.
  */
 export function buildBillPageQuery(
   context: UserContext,
@@ -130,9 +130,12 @@ export function buildBillPageQuery(
   extraColumns: string[] = [],
 ): string {
   const order = buildOrderClause(BILL_KEYSET);
+  const storeScope = buildStoreScope(context.user, 'stores');
   const columns = [
-    `bills.id, contracts.number AS "contractNumber", clients.name AS "clientName",
-     stores.name AS "storeName", partners.name AS "partnerName", bills.kind,
+    `bills.id, bills.kind, contracts.number AS "contractNumber",
+     (SELECT name FROM clients WHERE id = contracts.client_id) AS "clientName",
+     (SELECT name FROM stores WHERE id = contracts.store_id AND ${storeScope}) AS "storeName",
+     (SELECT name FROM partners WHERE id = bills.partner_id) AS "partnerName",
      bills.period_month AS "periodMonth", bills.amount_cents AS "amountCents",
      bills.paid_cents AS "paidCents", bills.written_off_cents AS "writtenOffCents",
      bills.balance_cents AS "balanceCents", bills.due_date AS "dueDate",
@@ -146,8 +149,5 @@ export function buildBillPageQuery(
       ORDER BY ${order} LIMIT ${query.limit ? query.limit + 1 : 'ALL'}
     ) AS bills
     JOIN contracts ON contracts.id = bills.contract_id
-    JOIN clients ON clients.id = contracts.client_id
-    LEFT JOIN stores ON stores.id = contracts.store_id AND ${buildStoreScope(context.user, 'stores')}
-    LEFT JOIN partners ON partners.id = bills.partner_id
     ORDER BY ${order}`;
 }

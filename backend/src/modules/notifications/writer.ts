@@ -7,6 +7,8 @@ import type { NotificationTargetType, NotificationType, Role } from '../../domai
 export interface Recipients {
   roles?: readonly Role[];
   userIds?: string[];
+  /** Adds the user who created this contract. */
+  creatorOfContractId?: string;
 }
 
 export interface NotificationContent {
@@ -19,14 +21,16 @@ export interface NotificationContent {
   targetParams?: Record<string, string>;
 }
 
-/** Returns the IDs of the active users who have one of `roles` or one of `userIds`. */
+/** Returns the IDs of the active users among the recipients. */
 export async function listRecipientIds({
   roles = [],
   userIds = [],
+  creatorOfContractId,
 }: Recipients): Promise<string[]> {
   const users = await queryRows<{ id: string }>(
-    'SELECT id FROM users WHERE active AND (role = ANY ($roles) OR id = ANY ($userIds))',
-    { roles, userIds },
+    `SELECT id FROM users WHERE active AND (role = ANY ($roles) OR id = ANY ($userIds)
+       OR id = (SELECT created_by FROM contracts WHERE contracts.id = $contractId))`,
+    { roles, userIds, contractId: creatorOfContractId ?? null },
   );
   return users.map(({ id }) => id);
 }

@@ -1,7 +1,6 @@
+import { v7 as createUuid } from 'uuid';
 import type { UserContext } from '../../context.ts';
-import { insertRows } from '../../db/bulkInsert.ts';
 import type { Bill } from '../../db/models/Bill.ts';
-import { Payment } from '../../db/models/Payment.ts';
 import { queryRows } from '../../db/sql.ts';
 import { getMonthOfDate } from '../../domain/calendar.ts';
 import { findPaymentRefusal, getUnpaidCents } from '../../domain/paymentRules.ts';
@@ -34,13 +33,45 @@ function assertPayable({ bill, amountCents, field }: Allocation): void {
   });
 }
 
+/** Inserts the payments and adds each to its bill's `paid_cents`, in one statement. */
+async function insertPayments(
+  { now, user }: UserContext,
+  allocations: Allocation[],
+  transfer: Required<Transfer>,
+): Promise<void> {
+  await queryRows(
+    `WITH new_payments AS (
+       INSERT INTO payments (paid_on, reference, recorded_by, created_at,
+         id, bill_id, kind, client_id, partner_id, amount_cents)
+       SELECT $paidOn, $reference, $userId, $now, *
+       FROM unnest($ids::uuid[], $billIds::uuid[], $kinds::text[], $clientIds::uuid[],
+         $partnerIds::uuid[], $amounts::bigint[])
+       RETURNING bill_id, amount_cents
+     )
+     UPDATE bills
+     SET paid_cents = paid_cents + new_payments.amount_cents, updated_at = ${NEXT_VERSION_SQL}
+     FROM new_payments WHERE bills.id = new_payments.bill_id`,
+    {
+      ...transfer,
+      userId: user.id,
+      now,
+      ids: allocations.map(() => createUuid()),
+      billIds: allocations.map(({ bill }) => bill.id),
+      kinds: allocations.map(({ bill }) => bill.kind),
+      clientIds: allocations.map(({ bill }) => bill.clientId),
+      partnerIds: allocations.map(({ bill }) => bill.partnerId),
+      amounts: allocations.map(({ amountCents }) => amountCents),
+    },
+  );
+}
+
 /** Records one payment per allocation. Each bill may appear in `allocations` only once. */
 export async function recordPayments(
   context: UserContext,
   allocations: Allocation[],
   { paidOn, reference = '' }: Transfer,
 ): Promise<void> {
-  const { now, today, user } = context;
+  const { today } = context;
   allocations.forEach(assertPayable);
   if (paidOn > today) {
     throw new BusinessRuleError('date_in_future', `paidOn ${paidOn} is after today, ${today}`, {
@@ -49,30 +80,7 @@ export async function recordPayments(
   }
   await assertMonthOpen(getMonthOfDate(paidOn), 'paidOn');
 
-  await insertRows(
-    Payment,
-    allocations.map(({ bill, amountCents }) => ({
-      billId: bill.id,
-      kind: bill.kind,
-      clientId: bill.clientId,
-      partnerId: bill.partnerId,
-      amountCents,
-      paidOn,
-      reference,
-      recordedBy: user.id,
-      createdAt: now,
-    })),
-  );
-  await queryRows(
-    `UPDATE bills SET paid_cents = paid_cents + allocation.cents, updated_at = ${NEXT_VERSION_SQL}
-     FROM unnest($billIds::uuid[], $amounts::bigint[]) AS allocation (bill_id, cents)
-     WHERE bills.id = allocation.bill_id`,
-    {
-      billIds: allocations.map(({ bill }) => bill.id),
-      amounts: allocations.map(({ amountCents }) => amountCents),
-      now,
-    },
-  );
+  await insertPayments(context, allocations, { paidOn, reference });
   await writeAuditEvents(
     context,
     allocations.map(({ bill, amountCents }) => ({

@@ -1,5 +1,4 @@
 import type { ServiceContext } from '../../context.ts';
-import { queryRow } from '../../db/sql.ts';
 import type { Language } from '../../domain/enums.ts';
 import { formatCurrency } from '../../domain/moneyFormat.ts';
 import type { BillResponse } from '../bills/schemas.ts';
@@ -27,17 +26,13 @@ export async function notifyPaymentRecorded(
   bill: BillResponse,
   amountCents: number,
 ): Promise<void> {
-  const { createdBy } = await queryRow<{ createdBy: string }>(
-    'SELECT created_by AS "createdBy" FROM contracts WHERE id = $contractId',
-    { contractId: bill.contractId },
-  );
   const titles = composePaymentTitles(context, bill, amountCents);
   const composeBody = (language: Language): string =>
     `${bill.clientName} · ${bill.contractNumber} · ${formatMonth(bill.periodMonth, language)}`;
 
   await notifyUsers(
     context,
-    { roles: ['finance'], userIds: [createdBy] },
+    { roles: ['finance'], creatorOfContractId: bill.contractId },
     {
       type: 'payment_received',
       targetType: 'bill',

@@ -1,10 +1,10 @@
 import type { Actor, UserContext } from '../../context.ts';
 import { Payment } from '../../db/models/Payment.ts';
-import { buildInCondition, escapeValue, queryRows } from '../../db/sql.ts';
+import { escapeValue, queryRow } from '../../db/sql.ts';
 import { getFirstDayOfMonth, getLastDayOfMonth } from '../../domain/calendar.ts';
 import { NotFoundError } from '../../http/problems.ts';
 import type { PaymentResponse } from '../bills/schemas.ts';
-import { getVisibleReason } from '../bills/scope.ts';
+import { canReadReasons } from '../bills/scope.ts';
 
 // A payment has the scope of its bill, which the callers of these functions check.
 
@@ -20,41 +20,21 @@ export async function findPayment(id: string): Promise<Payment> {
   return payment;
 }
 
-async function selectPayments(user: Actor, condition: string): Promise<PaymentResponse[]> {
-  const payments = await queryRows<PaymentResponse>(
-    `SELECT id, bill_id AS "billId", amount_cents AS "amountCents", paid_on AS "paidOn", reference,
-       voided, void_reason AS "voidReason", recorded_by AS "recordedBy",
-       (SELECT display_name FROM users WHERE users.id = recorded_by) AS "recordedByName"
-     FROM payments WHERE ${condition} ORDER BY paid_on, id`,
-  );
-  return payments.map((payment) => ({
-    ...payment,
-    voidReason: getVisibleReason(user, payment.voidReason),
-  }));
+/** Returns a query for the `PaymentResponse` rows that match `condition`. */
+function buildPaymentQuery(user: Actor, condition: string): string {
+  return `SELECT id, bill_id AS "billId", amount_cents AS "amountCents", paid_on AS "paidOn",
+      reference, voided, ${canReadReasons(user) ? 'void_reason' : 'NULL'} AS "voidReason",
+      recorded_by AS "recordedBy",
+      (SELECT display_name FROM users WHERE users.id = recorded_by) AS "recordedByName"
+    FROM payments WHERE ${condition} ORDER BY paid_on, id`;
 }
 
-export async function getPayment({ user }: UserContext, id: string): Promise<PaymentResponse> {
-  const [payment] = await selectPayments(user, `id = ${escapeValue(id)}`);
-  if (!payment) throw new NotFoundError('Payment', id);
-  return payment;
+export function getPayment({ user }: UserContext, id: string): Promise<PaymentResponse> {
+  return queryRow(buildPaymentQuery(user, `id = ${escapeValue(id)}`));
 }
 
-/** Lists all payments of a bill, voided ones included. */
-export function listBillPayments(
-  { user }: UserContext,
-  billId: string,
-): Promise<PaymentResponse[]> {
-  return selectPayments(user, `bill_id = ${escapeValue(billId)}`);
-}
-
-/** Lists the non-voided payments of `billIds` that are dated in `month`. */
-export function listMonthPayments(
-  { user }: UserContext,
-  billIds: string[],
-  month: string,
-): Promise<PaymentResponse[]> {
-  return selectPayments(
-    user,
-    `${buildInCondition('bill_id', billIds)} AND ${buildMonthPaymentCondition(month)}`,
-  );
+/** Returns an SQL expression for the JSON array of a `bills` row's payments that match `condition`. */
+export function buildBillPaymentsExpression(user: Actor, condition = 'TRUE'): string {
+  const query = buildPaymentQuery(user, `bill_id = bills.id AND ${condition}`);
+  return `to_json(ARRAY(SELECT payment FROM (${query}) AS payment))`;
 }
