@@ -28,6 +28,13 @@ it('turns Android backup off', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
+it('allows plain HTTP on iOS only to the local network', () => {
+  expect(infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
+});
+
 // Gradle later merges in the libraries' own permissions, such as CAMERA and POST_NOTIFICATIONS.
 it("declares no unused permission in the app's Android manifest", () => {
   const permissions = manifest['uses-permission']
