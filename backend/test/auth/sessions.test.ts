@@ -6,7 +6,7 @@ setUpTestServer();
 
 async function getStatusAfterDays(user, days) {
   clock.advanceTime({ days });
-  return (await requestAs(user).get('/me')).status;
+  return (await requestAs(user).get('/clients')).status;
 }
 
 it.each([
@@ -25,11 +25,11 @@ it('expires a token in regular use after 90 days', async () => {
   expect(statuses).toEqual([...Array(8).fill(200), 401]);
 });
 
-it('does not count polling for notifications as activity', async () => {
+it.each(['/notifications', '/me'])('does not count polling %s as activity', async (path) => {
   const user = await createUser('finance');
   clock.advanceTime({ days: 13 });
 
-  await requestAs(user).get('/notifications').expect(200);
+  await requestAs(user).get(path).expect(200);
 
   expect(await getStatusAfterDays(user, 1)).toBe(401);
 });

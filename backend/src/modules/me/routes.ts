@@ -9,6 +9,7 @@ export const meRoutes = [
     operationId: 'getProfile',
     summary: "Get the signed-in user and the company's settings",
     permission: 'account.use',
+    isPolled: true,
     response: profileSchema,
     handle: (context) => getProfile(context, context.user.id),
   }),
