@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
@@ -17,7 +16,14 @@ import {
   createStore,
 } from '../support/factories.ts';
 import { setUpTestServer } from '../support/server.ts';
-import { createChild, getContract, patchContract, postRenew, postVoid } from './support.ts';
+import {
+  createChild,
+  getContract,
+  patchContract,
+  postEnd,
+  postRenew,
+  postVoid,
+} from './support.ts';
 
 setUpTestServer();
 
@@ -154,14 +160,9 @@ describe('POST /contracts/:id/renew', () => {
 
 describe("renewing a contract whose early end kept April's prepaid bill", () => {
   async function createEndedContract() {
-    const contract = await createContract({ status: 'ended', endDate: '2026-03-15' });
-    await createBill({
-      contractId: contract.id,
-      periodMonth: '2026-04',
-      paidCents: 1,
-      generationId: randomUUID(),
-    });
-    return contract;
+    const contract = await createContract();
+    await createBill({ contractId: contract.id, periodMonth: '2026-04', paidCents: 1 });
+    return (await postEnd(contract)).body;
   }
 
   it('starts in May', async () => {

@@ -3,7 +3,7 @@ import { Bill } from '../../src/db/models/Bill.ts';
 import { createBill, createPartner, createUser } from '../support/factories.ts';
 import { getNotificationPage } from '../support/notifications.ts';
 import { setUpTestServer } from '../support/server.ts';
-import { createBilledContract, patchContract, postEnd } from './support.ts';
+import { createBilledContract, patchContract, postEnd, postRenew } from './support.ts';
 
 let financeUser;
 
@@ -34,6 +34,21 @@ describe('finance is told which bills to create by hand', () => {
     await patchContract(contract, { endDate: '2027-06-30' });
 
     await expectNotification(contract, 'January 2027');
+  });
+
+  it('when a renewal skips a cycle of which an early end kept only the receivable', async () => {
+    const contract = await createBilledContract('2026-05');
+    await Bill.update({ paidCents: 1 }, { where: { periodMonth: '2026-04', kind: 'receivable' } });
+    await postEnd(contract);
+
+    await postRenew(contract);
+
+    expect((await getNotificationPage(financeUser)).items).toContainEqual(
+      expect.objectContaining({
+        targetId: contract.id,
+        body: expect.stringContaining('voided bills of April 2026 are'),
+      }),
+    );
   });
 
   it("when a new partner follows the former partner's voided shares", async () => {

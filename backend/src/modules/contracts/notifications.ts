@@ -53,11 +53,11 @@ export function notifyReplacementNeeded(
   return notifyFinance(context, id, {
     en: {
       title: 'Bills to create by hand',
-      body: `${number} for ${clientName} was changed. Its voided bills of ${months.map((month) => formatMonth(month, 'en')).join(', ')} are not generated again, so create their replacements.`,
+      body: `${number} for ${clientName} was changed or renewed. Its voided bills of ${months.map((month) => formatMonth(month, 'en')).join(', ')} are not generated again, so create their replacements.`,
     },
     zh: {
       title: '有账单需手工补建',
-      body: `${clientName}的合同 ${number} 已变更。${months.map((month) => formatMonth(month, 'zh')).join('、')}已作废的账单不会重新生成，请手工补建。`,
+      body: `${clientName}的合同 ${number} 已变更或续签。${months.map((month) => formatMonth(month, 'zh')).join('、')}已作废的账单不会重新生成，请手工补建。`,
     },
   });
 }

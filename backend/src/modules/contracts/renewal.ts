@@ -7,7 +7,11 @@ import { getMonthOfDate } from '../../domain/calendar.ts';
 import { isRenewableStatus } from '../../domain/contractActions.ts';
 import { BusinessRuleError } from '../../http/problems.ts';
 import { validateInput } from '../../http/validation.ts';
+import { lockContractBills } from './billing.ts';
 import { createDraft } from './drafts.ts';
+import { listMonthsNeedingReplacement } from './editRules.ts';
+import { notifyReplacementNeeded } from './notifications.ts';
+import { getContractDetail } from './queries.ts';
 import { findRenewal, getCoveredTerm, getRenewalDefaults } from './renewalQueries.ts';
 import {
   createContractBodySchema,
@@ -69,6 +73,15 @@ export async function assertValidRenewalLinks(
   }
 }
 
+/** A renewal skips each cycle with a kept bill, so that cycle's voided bills need replacements. */
+async function notifySkippedBills(context: UserContext, original: Contract): Promise<void> {
+  const coveredTerms = { ...original.get(), ...(await getCoveredTerm(original)) };
+  const bills = await lockContractBills(original);
+  const months = listMonthsNeedingReplacement(original, coveredTerms, bills);
+  if (months.length === 0) return;
+  await notifyReplacementNeeded(context, await getContractDetail(context, original.id), months);
+}
+
 /** Creates the draft that continues the locked `original`. */
 export async function renewContract(
   context: UserContext,
@@ -97,5 +110,6 @@ export async function renewContract(
     ...body,
   });
   await assertStartsAfterOriginal(terms.startDate, original);
+  if (original.keptBillIds.length > 0) await notifySkippedBills(context, original);
   return createDraft(context, { ...terms, renewedFromId: original.id });
 }

@@ -1,4 +1,3 @@
-import { Op } from 'sequelize';
 import type { Actor } from '../../context.ts';
 import { Bill } from '../../db/models/Bill.ts';
 import { Contract } from '../../db/models/Contract.ts';
@@ -39,13 +38,13 @@ export function findRenewal(user: Actor, contractId: string): Promise<Contract |
 
 /** Returns the term of `contract`, extended over the cycles whose bills an early end kept. */
 export async function getCoveredTerm({
-  id,
   startDate,
   endDate,
   cycle,
+  keptBillIds,
 }: Contract): Promise<ContractTerm> {
   const lastBill = await Bill.findOne({
-    where: { contractId: id, voided: false, generationId: { [Op.ne]: null } },
+    where: { id: keptBillIds, voided: false },
     order: [['periodMonth', 'DESC']],
   });
   const billedUntil = lastBill
