@@ -37,7 +37,9 @@ function parseHundredths(text: string, separator: DecimalSeparator): ParseResult
 }
 
 function isMarkOfCurrency(mark: string, currency: string): boolean {
-  if (mark === currency || formatCurrency(0, currency).includes(mark)) return true;
+  const symbol = formatCurrency(0, currency).replace('0.00', '').trim();
+  // The last character is the sign without its country, such as `$` for `US$`.
+  if ([currency, symbol, symbol.slice(-1)].includes(mark)) return true;
   return currency === 'CNY' && YUAN_MARKS.includes(mark);
 }
 

@@ -35,6 +35,10 @@ describe('parseAmountCents', () => {
     expect(parseAmountCents(text, 'CNY')).toMatchObject({ ok: false, code });
   });
 
+  it("rejects another country's dollar sign when the currency is USD", () => {
+    expect(parseAmountCents('S$10', 'USD')).toMatchObject({ ok: false, code: 'other_currency' });
+  });
+
   it('reads a dollar sign when the currency is USD', () => {
     expect(parseAmountCents('$10', 'USD')).toEqual({ ok: true, value: 1_000 });
   });
