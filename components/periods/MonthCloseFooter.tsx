@@ -21,7 +21,7 @@ export function MonthCloseFooter({ month, isClosed }: MonthCloseFooterProps): Re
   const closeWrite = useCloseMonth(month);
   const reopenWrite = useReopenMonth(month);
   const action = isClosed ? 'reopen' : 'close';
-  if (!useHasPermission(`period.${action}`)) return null;
+  const isPermitted = useHasPermission(`period.${action}`);
 
   // `isClosed` can change while a dialog is open, which must keep naming the write that it sends.
   const dialogAction = dialogName === 'reopen' ? 'reopen' : 'close';
@@ -34,12 +34,16 @@ export function MonthCloseFooter({ month, isClosed }: MonthCloseFooterProps): Re
   };
   const effect = <Notice tone="amber" message={t(`periods.${dialogAction}.effect`)} />;
   return (
-    <ScreenFooter>
-      <WriteButton
-        variant={isClosed ? 'danger' : 'primary'}
-        label={t(`periods.${action}.action`, { month })}
-        onPress={() => openDialog(action)}
-      />
+    <>
+      {isPermitted && (
+        <ScreenFooter>
+          <WriteButton
+            variant={isClosed ? 'danger' : 'primary'}
+            label={t(`periods.${action}.action`, { month })}
+            onPress={() => openDialog(action)}
+          />
+        </ScreenFooter>
+      )}
       {dialogName === 'close' && (
         <ConfirmModal {...modalProps} write={closeWrite}>
           {effect}
@@ -50,6 +54,6 @@ export function MonthCloseFooter({ month, isClosed }: MonthCloseFooterProps): Re
           {effect}
         </ReasonModal>
       )}
-    </ScreenFooter>
+    </>
   );
 }

@@ -4,8 +4,8 @@ import { advanceTime, pressButton } from '../support/actions';
 import { renderApp, restartApp, signInAs } from '../support/renderApp';
 
 /** Returns the server's periods after the month was closed. */
-async function closeMonthWithLostResponse() {
-  const api = signInAs('admin');
+async function closeMonthWithLostResponse(role = 'admin') {
+  const api = signInAs(role);
   const periods = { closedThroughMonth: null };
   api.addRoute('GET /periods', () => periods);
   api.addRoute('POST /periods/:id/close', ({ id }) => {
@@ -32,6 +32,15 @@ it("keeps the close dialog's title when a refetch shows the month as closed", as
 
   await advanceTime(HEALTH_CHECK_INTERVAL_MS);
   await screen.findByRole('button', { name: /^Reopen/ });
+
+  expect(screen.getByRole('heading', { name: /^Close March 2026/ })).toBeOnTheScreen();
+});
+
+it("keeps finance's close dialog open when a refetch shows the month as closed", async () => {
+  await closeMonthWithLostResponse('finance');
+
+  await advanceTime(HEALTH_CHECK_INTERVAL_MS);
+  await screen.findByText('Closed');
 
   expect(screen.getByRole('heading', { name: /^Close March 2026/ })).toBeOnTheScreen();
 });
