@@ -31,11 +31,13 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={accentColor} />}
-      <View style={styles.labels}>
-        <AppText>{title}</AppText>
-        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+      <View style={styles.body}>
+        <View style={styles.labels}>
+          <AppText>{title}</AppText>
+          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        </View>
+        {accessory}
       </View>
-      {accessory}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -61,5 +63,14 @@ const styles = StyleSheet.create({
     minHeight: sizes.menuRow,
     paddingVertical: spacing.small,
   },
-  labels: { flex: 1, gap: 2 },
+  // The accessory moves below the labels when it would leave them less than their `flexBasis`.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.cardGap,
+    rowGap: spacing.tiny,
+  },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 2 },
 });

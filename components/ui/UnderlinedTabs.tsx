@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useAccentColor } from '@/context/AccentColorContext';
 import { AppText } from './AppText';
@@ -18,6 +18,7 @@ export function UnderlinedTabs<Value>({
   onChange,
 }: UnderlinedTabsProps<Value>): ReactNode {
   const accentColor = useAccentColor();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
     <View role="tablist" style={styles.tabList}>
       {options.map((option) => {
@@ -29,7 +30,11 @@ export function UnderlinedTabs<Value>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, isSelected && { borderBottomColor: accentColor }]}
+            style={[
+              styles.tab,
+              hasLargeText && styles.equalWidthTab,
+              isSelected && { borderBottomColor: accentColor },
+            ]}
           >
             <AppText
               variant="label"
@@ -55,5 +60,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: colors.surface,
   },
+  // Otherwise a long label narrows its neighbors until their words break.
+  equalWidthTab: { flexBasis: 0, paddingHorizontal: 0 },
   label: { textAlign: 'center' },
 });
