@@ -43,6 +43,7 @@ export async function getCoveredTerm({
   cycle,
   keptBillIds,
 }: Contract): Promise<ContractTerm> {
+  if (keptBillIds.length === 0) return { startDate, cycle, endDate };
   const lastBill = await Bill.findOne({
     where: { id: keptBillIds, voided: false },
     order: [['periodMonth', 'DESC']],
